@@ -1,0 +1,7 @@
+import type { Routes } from "./core/handlers";
+
+export function createAccountRecords() {
+  return {};
+}
+
+export const accountRoutes = {} satisfies Routes;

@@ -1,0 +1,7 @@
+import type { Routes } from "./core/handlers";
+
+export function createModerationRecords() {
+  return {};
+}
+
+export const moderationRoutes = {} satisfies Routes;
