@@ -7,14 +7,17 @@ from tillfinch.additives.table import get_additive
 
 _CODE_NUMBERS = range(100, 1600)
 _CONTEXT_LENGTH = 32
+_MAX_PREFIX_LENGTH = len("INS - ")
 # Riboflavin, ascorbates and tocopherols: the codes that may follow the word "vitamin".
 _VITAMIN_NUMBERS = {101, *range(300, 310)}
 _LATIN_SUFFIXES = str.maketrans("абвсде", "abbcde")
+_DIGIT_LOOK_ALIKES = str.maketrans("ЗОO", "300")
 
+_MISREAD_CODE = re.compile(r"[EЕ](?=[ЗОO]{0,2}[0-9])[0-9ЗОO]{3,4}\b")
 _NUMBER = re.compile(
     r"(?P<number>[0-9](?<![0-9]{2})[0-9]{2,3})(?![0-9])"
     r"(?:(?P<letter>[a-hабвсде])(?=[iv]*(?![^\W\d]))|[ (](?P<detached>[a-f])(?=\s*(?:[,;).]|$)))?"
-    r"(?:[iv]{1,4}\b|\s?\([iv]{1,4}\))?",
+    r"(?:[iv]{1,4}\b|\s?\([iv]{1,4}(?:[,.] ?[iv]{1,4})*\))?",
     re.IGNORECASE,
 )
 _PREFIX = re.compile(r"(?:[EЕ]|(?<![^\W\d])(?:[eе]|INS|ins))(?P<separator>[\s\-‐‑–—]{0,3})$")
@@ -24,8 +27,7 @@ _UNIT = re.compile(
     re.IGNORECASE,
 )
 _VITAMIN = re.compile(
-    r"(?:vitamins?|vit\.?|витамин\w*|вит\.?)[\s:(]*(?:\w[0-9]{0,2}(?:,\s*|\s+(?:and|и)\s+))*$",
-    re.IGNORECASE,
+    r"(?:vitamins?|vit\.?|витамин\w*|вит\.?)[\s:(]*(?:\w[0-9]{0,2}(?:,\s*|\s+(?:and|и)\s+))*$"
 )
 _FUNCTION_NAME = re.compile(
     r"(?:colou?r|preservative|emulsifier|stabili[sz]er|thickener|antioxidant|sweetener|acid"
@@ -40,12 +42,13 @@ _LIST_ITEM_END = re.compile(r"\s*(?:[,;/&)\]]|\.(?![0-9])|and\b|и\b|$)", re.IGN
 
 def find_code_mentions(text: str) -> list[AdditiveMention]:
     """Return the E-numbers in `text`, in order, including those missing from the table."""
+    text = _replace_digit_look_alikes(text)
     mentions: list[AdditiveMention] = []
     for match in _NUMBER.finditer(text):
         if int(match["number"]) not in _CODE_NUMBERS or _UNIT.match(text, match.end("number")):
             continue
         code, end = _resolve_code(match)
-        prefix = _search_before(_PREFIX, text, match.start())
+        prefix = _search_before(_PREFIX, text, match.start(), _MAX_PREFIX_LENGTH)
         start = prefix.start() if prefix else match.start()
         if prefix and not _is_ambiguous_prefix(text, prefix):
             is_additive = not _is_vitamin_dose(text, start, int(match["number"]))
@@ -58,6 +61,13 @@ def find_code_mentions(text: str) -> list[AdditiveMention]:
         if is_additive:
             mentions.append(AdditiveMention(code, start, end))
     return mentions
+
+
+def _replace_digit_look_alikes(text: str) -> str:
+    """Repair codes that character recognition spelled with letters, such as `ЕЗ3О`."""
+    if "З" not in text and "О" not in text and "O" not in text:
+        return text
+    return _MISREAD_CODE.sub(lambda match: match[0].translate(_DIGIT_LOOK_ALIKES), text)
 
 
 def _resolve_code(match: re.Match[str]) -> tuple[str, int]:
@@ -80,7 +90,10 @@ def _is_ambiguous_prefix(text: str, prefix: re.Match[str]) -> bool:
 
 
 def _is_vitamin_dose(text: str, start: int, number: int) -> bool:
-    return number not in _VITAMIN_NUMBERS and _search_before(_VITAMIN, text, start) is not None
+    context = text[max(0, start - _CONTEXT_LENGTH) : start].lower()
+    if number in _VITAMIN_NUMBERS or ("vit" not in context and "вит" not in context):
+        return False
+    return _VITAMIN.search(context) is not None
 
 
 def _is_in_additive_list(text: str, start: int, previous: list[AdditiveMention]) -> bool:
@@ -90,5 +103,7 @@ def _is_in_additive_list(text: str, start: int, previous: list[AdditiveMention])
     return _search_before(_FUNCTION_NAME, text, start) is not None
 
 
-def _search_before(pattern: re.Pattern[str], text: str, offset: int) -> re.Match[str] | None:
-    return pattern.search(text, max(0, offset - _CONTEXT_LENGTH), offset)
+def _search_before(
+    pattern: re.Pattern[str], text: str, offset: int, length: int = _CONTEXT_LENGTH
+) -> re.Match[str] | None:
+    return pattern.search(text, max(0, offset - length), offset)

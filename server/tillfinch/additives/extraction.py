@@ -29,8 +29,10 @@ def _merge_mentions(
     """Order both lists as one. A name takes the subtype that a code gives: E150 becomes E150d."""
     subtype_codes = {code[:-1]: code for code, _, _ in code_mentions if code[-1].isalpha()}
     refined_mentions = [
-        AdditiveMention(subtype_codes.get(code, code), start, end)
-        for code, start, end in name_mentions
+        mention._replace(code=subtype_codes[mention.code])
+        if mention.code in subtype_codes
+        else mention
+        for mention in name_mentions
     ]
     merged: list[AdditiveMention] = []
     for mention in sorted(refined_mentions + code_mentions, key=attrgetter("start")):

@@ -16,6 +16,8 @@ _RUSSIAN_ENDINGS = (
     *("ое", "ые", "ие", "ых", "их", "ым", "им", "ом", "ем", "ов", "ей", "ам", "ах", "ия", "ию"),
     *("ью", "а", "я", "ы", "и", "у", "ю", "е", "о", "ь", ""),
 )
+# Marks a synonym that is an ordinary food, unless the text calls it a colour.
+_COLOUR_CONTEXT_SUFFIX = " (colour)"
 _MIN_STEM_LENGTH = 3
 _MAX_PERMUTED_WORD_COUNT = 3
 _US_SPELLINGS = {"sulph": "sulf", "colour": "color", "aluminium": "aluminum", "ised": "ized"}
@@ -38,6 +40,7 @@ class PhraseNode:
     """A trie node. `code` is set where the stems from the root form a complete name."""
 
     code: str | None = None
+    requires_colour_context: bool = False
     children: dict[str, "PhraseNode"] = field(default_factory=dict)
 
 
@@ -61,9 +64,10 @@ def load_name_index() -> NameIndex:
     words: set[str] = set()
     for additive in load_additives().values():
         for name in (additive.name, additive.name_ru, *additive.synonyms):
-            for phrase in _generate_phrases(name):
+            for phrase in _generate_phrases(name.removesuffix(_COLOUR_CONTEXT_SUFFIX)):
                 words.update(phrase)
-                _add_phrase(phrase_root, phrase, additive.code)
+                node = _add_phrase(phrase_root, phrase, additive.code)
+                node.requires_colour_context = name.endswith(_COLOUR_CONTEXT_SUFFIX)
     for stem in sorted({_get_stem(word) for word in words}):
         for form in _generate_forms(stem):
             word_automaton.add_word(_fold_text(form), (stem, len(form)))
@@ -89,13 +93,14 @@ def _generate_phrases(name: str) -> Iterator[tuple[str, ...]]:
     yield tuple(_WORD.findall(name))
 
 
-def _add_phrase(root: PhraseNode, phrase: tuple[str, ...], code: str) -> None:
+def _add_phrase(root: PhraseNode, phrase: tuple[str, ...], code: str) -> PhraseNode:
     node = root
     for word in phrase:
         node = node.children.setdefault(_get_stem(word), PhraseNode())
     if node.code not in (None, code):
         raise ValueError(f"The name {' '.join(phrase)!r} belongs to both {node.code} and {code}")
     node.code = code
+    return node
 
 
 def _get_endings(word: str) -> tuple[str, ...]:
