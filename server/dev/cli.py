@@ -1,0 +1,6 @@
+"""Lets `flask --app dev.cli <command>` work on the development database."""
+
+from dev.settings import create_dev_settings
+from tillfinch.app import create_app
+
+app = create_app(create_dev_settings())

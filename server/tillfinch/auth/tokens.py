@@ -1,0 +1,42 @@
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+
+from tillfinch.config import get_settings
+from tillfinch.database import db, get_utc_now
+from tillfinch.users.models import User
+
+TOKEN_LIFETIME = timedelta(days=90)
+
+_ALGORITHM = "HS256"
+
+
+def _load_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key.get_secret_value(), _ALGORITHM)
+
+
+def issue_token(user: User) -> str:
+    issued_at = get_utc_now()
+    claims = {
+        "sub": str(user.id),
+        "role": user.role.value,
+        "iat": issued_at,
+        "exp": issued_at + TOKEN_LIFETIME,
+    }
+    return jwt.encode(claims, _load_signing_key(), _ALGORITHM)
+
+
+def find_user_by_token(token: str) -> User | None:
+    """Return None if `token` is malformed, forged or expired, or its account was deleted."""
+    try:
+        claims = jwt.decode(
+            token,
+            _load_signing_key(),
+            algorithms=[_ALGORITHM],
+            # `iat` is not verified: the clocks of two API hosts may differ.
+            options={"require": ["exp", "sub"], "verify_iat": False},
+        )
+    except jwt.InvalidTokenError:
+        return None
+    return db.session.get(User, UUID(claims["sub"]))

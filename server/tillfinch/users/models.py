@@ -1,0 +1,41 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey, func
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tillfinch.database import Base
+
+EXPERT_REVIEW_COUNT = 10
+EXPERT_THANKS_COUNT = 50
+
+
+class Role(StrEnum):
+    MEMBER = "member"
+    MODERATOR = "moderator"
+
+
+class User(Base):
+    __tablename__ = "users"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    email: Mapped[str] = mapped_column(unique=True)
+    # None until the member has chosen one.
+    display_name: Mapped[str | None]
+    region: Mapped[str | None] = mapped_column(ForeignKey("regions.id"))
+    role: Mapped[Role] = mapped_column(server_default=Role.MEMBER)
+    # Both counters cover visible reviews only.
+    review_count: Mapped[int] = mapped_column(server_default="0")
+    thanks_received: Mapped[int] = mapped_column(server_default="0")
+    created_at: Mapped[datetime] = mapped_column(server_default=func.now())
+
+    @property
+    def is_expert(self) -> bool:
+        return (
+            self.review_count >= EXPERT_REVIEW_COUNT and self.thanks_received >= EXPERT_THANKS_COUNT
+        )
+
+    @property
+    def is_moderator(self) -> bool:
+        return self.role is Role.MODERATOR
