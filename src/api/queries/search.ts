@@ -1,0 +1,43 @@
+import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+
+import { queryKeys } from "@api/queryKeys";
+import type { ProductCategory } from "@constants/categories";
+import { useApiClient } from "@hooks/useApiClient";
+import { useDebouncedValue } from "@hooks/useDebouncedValue";
+import { useRegion } from "@hooks/useRegion";
+
+const DEBOUNCE_DELAY_MS = 150;
+
+/**
+ * Searches as `text` is typed. A superseded request is aborted, and the previous results stay until
+ * the next ones arrive. `query.data` is the flat list of the loaded pages.
+ */
+export function useProductSearch(text: string, category?: ProductCategory) {
+  const api = useApiClient();
+  const { regionId } = useRegion();
+  const typedText = text.trim();
+  const debouncedText = useDebouncedValue(typedText, DEBOUNCE_DELAY_MS);
+  const searchText = typedText === "" ? "" : debouncedText;
+  const isActive = searchText !== "" || category !== undefined;
+
+  const query = useInfiniteQuery({
+    queryKey: [...queryKeys.search, searchText, category, regionId],
+    queryFn: ({ pageParam, signal }) =>
+      api.get("/search", {
+        params: { query: { q: searchText, category, page: pageParam, region: regionId } },
+        signal,
+      }),
+    initialPageParam: 1,
+    getNextPageParam: (lastPage) => lastPage.nextPage,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+    placeholderData: keepPreviousData,
+    enabled: isActive,
+  });
+
+  function loadMore() {
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError)
+      void query.fetchNextPage();
+  }
+
+  return { query, searchText, isActive, loadMore };
+}

@@ -1,0 +1,107 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { use, useRef, useState, type PropsWithChildren, type ReactNode } from "react";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { TitleBar, type TitleBarProps } from "@components/navigation/TitleBar";
+import { spacing } from "@constants/theme";
+import { createThemedStyles, useTheme } from "@contexts/ThemeContext";
+
+type ScreenFrameProps = PropsWithChildren<{
+  title: string;
+  /** Defaults to `none` on a tab and to `back` elsewhere. */
+  backButton?: TitleBarProps["backButton"];
+  onBack?: () => void;
+  /** One `IconButton` for the title bar. */
+  action?: ReactNode;
+  /** The main action, kept above the keyboard and the home bar. */
+  bottomBar?: ReactNode;
+  /** Wraps `children` in a padded scroll view. Leave it off when the child is a list. */
+  isScrollable?: boolean;
+  /** A dark colour (or `transparent`, over a camera) to use as the ground, under a white title. */
+  backgroundColor?: string;
+}>;
+
+export function ScreenFrame(props: ScreenFrameProps) {
+  const { title, backButton, onBack, action, bottomBar, isScrollable, backgroundColor, children } =
+    props;
+  const styles = useStyles();
+  const { scheme, colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isTabScreen = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isTabScreen ? 0 : insets.bottom;
+  const hasDarkGround = scheme === "dark" || backgroundColor !== undefined;
+
+  // KeyboardAvoidingView assumes that it starts at the top of the window; the Offline banner moves it.
+  const frameRef = useRef<View>(null);
+  const [topOffset, setTopOffset] = useState(0);
+  function measureTopOffset() {
+    frameRef.current?.measure((_x, _y, _width, _height, _pageX, pageY) => setTopOffset(pageY));
+  }
+
+  return (
+    <View
+      ref={frameRef}
+      onLayout={measureTopOffset}
+      style={[styles.fill, { backgroundColor: backgroundColor ?? colors.background }]}
+    >
+      {isFocused && insets.top > 0 && <StatusBar style={hasDarkGround ? "light" : "dark"} />}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={topOffset - bottomInset}
+        style={[styles.fill, { paddingTop: insets.top }]}
+      >
+        <TitleBar
+          title={title}
+          backButton={backButton ?? (isTabScreen ? "none" : "back")}
+          onBack={onBack}
+          action={action}
+          color={backgroundColor === undefined ? "text" : "white"}
+        />
+        <View style={[styles.fill, !bottomBar && { marginBottom: bottomInset }]}>
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[screenStyles.content, styles.sections]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+        </View>
+        {bottomBar ? (
+          <View style={[styles.bottomBar, { paddingBottom: bottomInset + spacing.md }]}>
+            {bottomBar}
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+export const screenStyles = StyleSheet.create({
+  /** The `contentContainerStyle` of a screen's list. */
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  fill: { flex: 1 },
+  sections: { gap: spacing.md },
+  bottomBar: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

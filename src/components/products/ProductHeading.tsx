@@ -1,0 +1,45 @@
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@components/typography/AppText";
+import type { Category } from "@constants/categories";
+import { spacing } from "@constants/theme";
+
+import { ProductImage } from "./ProductImage";
+
+type ProductHeadingProps = {
+  title: string;
+  subtitle?: string;
+  imageUrl?: string | null;
+  category?: Category;
+  imageSize?: number;
+};
+
+/** Names the product that a screen or card is about. */
+export function ProductHeading({
+  title,
+  subtitle,
+  imageUrl,
+  category,
+  imageSize,
+}: ProductHeadingProps) {
+  return (
+    <View style={styles.row}>
+      <ProductImage url={imageUrl} category={category} size={imageSize} />
+      <View style={styles.texts}>
+        <AppText weight="semibold" numberOfLines={3}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="small" color="muted">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,145 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from "@gorhom/bottom-sheet";
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, type PropsWithChildren } from "react";
+import { BackHandler, Keyboard, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AppText } from "@components/typography/AppText";
+import { radii, spacing } from "@constants/theme";
+import { createThemedStyles } from "@contexts/ThemeContext";
+
+import { useHideScreensBehindSheet } from "./SheetProvider";
+
+/** Leaves the status bar and a strip of backdrop above the tallest sheet. */
+const TOP_INSET = 72;
+const ANIMATION_CONFIG = { duration: 220 };
+const FULL_HEIGHT_SNAP_POINTS = ["100%"];
+
+type SheetProps = PropsWithChildren<{
+  isOpen: boolean;
+  title: string;
+  /** Called on a swipe down, a backdrop tap or Android back. It must make `isOpen` false. */
+  onClose: () => void;
+  /** Keeps the height fixed, for content that changes size, such as search results. */
+  isFullHeight?: boolean;
+}>;
+
+/** A modal bottom sheet as tall as its content, which scrolls when it does not fit. */
+export function Sheet({ isOpen, ...props }: SheetProps) {
+  return isOpen ? <OpenSheet {...props} /> : null;
+}
+
+/** Presents on mount and dismisses on unmount; the portal keeps the last content while it slides out. */
+function OpenSheet({ title, onClose, isFullHeight = false, children }: Omit<SheetProps, "isOpen">) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(false);
+  useHideScreensBehindSheet();
+
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
+    isMountedRef.current = true;
+    Keyboard.dismiss();
+    modal?.present();
+    return () => {
+      isMountedRef.current = false;
+      modal?.dismiss();
+    };
+  }, []);
+
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // By default the sheet is one accessibility element, which hides its content on iOS.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={TOP_INSET}
+      enableDynamicSizing={!isFullHeight}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      animationConfigs={ANIMATION_CONFIG}
+      keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onDismiss={() => {
+        if (isMountedRef.current) onClose();
+      }}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          // Swallows a second tap on the content of a sheet that is sliding out.
+          onStartShouldSetResponderCapture={() => !isMountedRef.current}
+          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
+          <AppText variant="heading" role="heading">
+            {title}
+          </AppText>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Close sheet"
+      accessibilityHint="Returns to the screen"
+    />
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+    pointerEvents: "none",
+  },
+  handle: {
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    marginTop: spacing.sm,
+    marginBottom: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+}));

@@ -1,0 +1,39 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useState } from "react";
+
+import { ColorSchemeOverride, useTheme } from "@contexts/ThemeContext";
+import { ProfileScreen } from "@screens/Profile/ProfileScreen";
+import { ReceiptsScreen } from "@screens/Receipts/ReceiptsScreen";
+import { ScanScreen } from "@screens/Scan/ScanScreen";
+import { SearchScreen } from "@screens/Search/SearchScreen";
+import { WalletScreen } from "@screens/Wallet/WalletScreen";
+
+import type { TabParamList } from "./routes";
+import { TabBar } from "./TabBar";
+import { DarkTabBarContext } from "./useDarkTabBar";
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator() {
+  const { scheme } = useTheme();
+  const [isTabBarDark, setIsTabBarDark] = useState(false);
+
+  return (
+    <DarkTabBarContext value={setIsTabBarDark}>
+      <Tab.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => (
+          <ColorSchemeOverride scheme={isTabBarDark ? "dark" : scheme}>
+            <TabBar {...props} />
+          </ColorSchemeOverride>
+        )}
+      >
+        <Tab.Screen name="Scan" component={ScanScreen} />
+        <Tab.Screen name="Search" component={SearchScreen} />
+        <Tab.Screen name="Receipts" component={ReceiptsScreen} />
+        <Tab.Screen name="Wallet" component={WalletScreen} />
+        <Tab.Screen name="Profile" component={ProfileScreen} />
+      </Tab.Navigator>
+    </DarkTabBarContext>
+  );
+}
