@@ -1,6 +1,6 @@
 import { createContext, use } from "react";
 
-import type { AppServices } from "../services/AppServices";
+import type { AppServices } from "@services/AppServices";
 
 export const ServicesContext = createContext<AppServices | null>(null);
 

@@ -12,7 +12,12 @@ export function useWriteQueue() {
     // Read at call time: an action that waited for sign-in was created while there was no account.
     const account = accounts.account.get();
     if (!account) {
-      notice.set({ text: "Sign in to save this.", path: "sign-in", isError: true });
+      notice.set({
+        text: "Sign in to save this.",
+        path: "sign-in",
+        actionLabel: "Sign in",
+        isError: true,
+      });
       return false;
     }
     try {

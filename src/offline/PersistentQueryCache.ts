@@ -127,6 +127,14 @@ export class PersistentQueryCache {
     await this.client.invalidateQueries({}, { cancelRefetch: false });
   }
 
+  /** Loads the queries on screen that `switchAccount` emptied. */
+  async fetchEmptyQueries(): Promise<void> {
+    await this.client.refetchQueries(
+      { type: "active", predicate: ({ state }) => state.data === undefined },
+      { cancelRefetch: false },
+    );
+  }
+
   async removeStoredQueries(accountId: string | null): Promise<void> {
     await new CacheStorage(this.storage, accountId).clear();
   }

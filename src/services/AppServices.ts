@@ -16,7 +16,7 @@ import { LiveUpdates } from "./LiveUpdates";
 
 const DEVICE_REGION_KEY = "deviceRegion";
 
-export type AppNotice = Notice & { isError?: boolean };
+export type AppNotice = Notice & { isError?: boolean; actionLabel?: string };
 
 export type AppServicesOptions = {
   device: Pick<Device, "crashReporter" | "fileStorage" | "keychain" | "pushGateway">;
@@ -72,15 +72,21 @@ export class AppServices {
     });
   }
 
-  /** Restores the stored state, which needs no network, and then connects. Never rejects. */
-  async start(): Promise<void> {
+  /**
+   * Restores the stored state, which needs no network, and then connects.
+   * Resolves with false if `stop` was called meanwhile. Never rejects.
+   */
+  async start(): Promise<boolean> {
     await this.accounts.restoreSession();
     await Promise.all([
       this.options.storage.getItem(DEVICE_REGION_KEY).then(this.deviceRegionId.set),
       this.queryCache.preload(queryKeys.config),
       this.queryCache.preload(queryKeys.account("profile")),
     ]).catch(this.reportError);
-    if (this.isStopped) return this.stop();
+    if (this.isStopped) {
+      this.stop();
+      return false;
+    }
 
     this.subscriptions.push(
       this.accounts.account.subscribe(() => this.connectWithCurrentToken()),
@@ -91,6 +97,7 @@ export class AppServices {
     );
     this.connectWithCurrentToken();
     void this.accounts.renewTokenIfDue();
+    return true;
   }
 
   stop(): void {
@@ -108,6 +115,16 @@ export class AppServices {
     this.accounts.account.get()?.writeQueue.flush();
     void this.accounts.renewTokenIfDue();
     void this.queryCache.refreshAll();
+  }
+
+  /** Drops the cached data, which may be what a screen crashed on, if it can be fetched again. */
+  async recoverFromCrash(): Promise<void> {
+    if (!this.connectivity.isOnline.get()) return;
+    const accountId = this.accounts.account.get()?.session.accountId ?? null;
+    await this.queryCache.removeStoredQueries(null).catch(this.reportError);
+    await this.queryCache.removeStoredQueries(accountId).catch(this.reportError);
+    this.queryCache.switchAccount(accountId);
+    void this.queryCache.fetchEmptyQueries();
   }
 
   async saveDeviceRegion(regionId: string): Promise<void> {
@@ -160,8 +177,9 @@ export class AppServices {
     if (error?.status === 401 && token !== null && token === this.accounts.getToken()) {
       void this.accounts.endRevokedSession();
       this.notice.set({
-        text: "You've been signed out. Sign in again.",
+        text: "You've been signed out.",
         path: "sign-in",
+        actionLabel: "Sign in",
         isError: true,
       });
     }

@@ -1,0 +1,36 @@
+import type { InitialState } from "@react-navigation/native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+
+import type { Fetch } from "@api/client";
+import type { SocketFactory } from "@api/socket";
+import { ToastProvider } from "@components/feedback/ToastProvider";
+import { ServicesProvider } from "@contexts/ServicesProvider";
+import { AppearanceProvider } from "@contexts/ThemeContext";
+import { DeviceContext } from "@device/DeviceContext";
+import type { Device } from "@device/types";
+import { AppNavigation } from "@navigation/AppNavigation";
+
+/** Every prop is read once, on mount. The entry point mounts the `SafeAreaProvider`. */
+export type AppProps = {
+  device: Device;
+  apiUrl: string;
+  fetch: Fetch;
+  createSocket: SocketFactory;
+  initialNavigationState?: InitialState;
+};
+
+export function App({ initialNavigationState, ...dependencies }: AppProps) {
+  return (
+    <GestureHandlerRootView>
+      <DeviceContext value={dependencies.device}>
+        <AppearanceProvider>
+          <ServicesProvider {...dependencies}>
+            <ToastProvider>
+              <AppNavigation initialState={initialNavigationState} />
+            </ToastProvider>
+          </ServicesProvider>
+        </AppearanceProvider>
+      </DeviceContext>
+    </GestureHandlerRootView>
+  );
+}
