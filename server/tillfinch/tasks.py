@@ -8,6 +8,7 @@ from flask import Flask
 from tillfinch.config import Settings
 from tillfinch.feeds import tasks as feed_tasks
 from tillfinch.receipts import tasks as receipt_tasks
+from tillfinch.search import tasks as search_tasks
 
 BROKER_TIMEOUT_SECONDS = 1
 
@@ -32,7 +33,9 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
         task_ignore_result=True,
         task_acks_late=True,
         worker_prefetch_multiplier=1,
-        beat_schedule=feed_tasks.get_schedule(settings) | receipt_tasks.get_schedule(),
+        beat_schedule=feed_tasks.get_schedule(settings)
+        | receipt_tasks.get_schedule()
+        | search_tasks.get_schedule(),
     )
     celery.set_default()
     app.extensions["celery"] = celery

@@ -17,8 +17,8 @@ class QualityRating(BlacklistEntry):
 class Verdict(ApiModel):
     """What the agencies say about a GTIN. Both lists are ordered newest first."""
 
-    blacklist: list[BlacklistEntry] = []
-    ratings: list[QualityRating] = []
+    blacklist: list[BlacklistEntry]
+    ratings: list[QualityRating]
 
     @property
     def blacklist_reason(self) -> str | None:

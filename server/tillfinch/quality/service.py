@@ -10,7 +10,7 @@ from tillfinch.quality.schemas import BlacklistEntry, QualityRating, Verdict
 
 def get_verdicts(gtins: Collection[str]) -> dict[str, Verdict]:
     """Return a verdict for each of `gtins`, which is empty if no agency has looked at it."""
-    verdicts = {gtin: Verdict() for gtin in gtins}
+    verdicts = {gtin: Verdict(blacklist=[], ratings=[]) for gtin in gtins}
     findings = db.session.scalars(
         select(Finding)
         .where(Finding.gtin == any_(literal(list(gtins), ARRAY(Text))), ~Finding.is_delisted)

@@ -1,0 +1,109 @@
+"""Better alternatives: products of the same type, sold in the region, that are safer or better."""
+
+from dataclasses import dataclass
+
+from sqlalchemy import exists, select
+
+from tillfinch.additives.table import get_additive
+from tillfinch.database import db
+from tillfinch.prices.models import IS_VISIBLE, PriceEntry
+from tillfinch.products.models import Product, ProductStatus
+from tillfinch.products.schemas import Alternative, AlternativeReason, ProductSummary
+from tillfinch.products.summaries import build_product_summaries
+from tillfinch.quality.service import get_verdict
+
+MAX_ALTERNATIVES = 5
+MIN_RECOMMENDED_SCORE = 3
+# These bound the work for a type with very many products: of its best-known products, the first
+# that have a price in the region are compared.
+SCANNED_PRODUCT_LIMIT = 500
+COMPARED_PRODUCT_LIMIT = 40
+
+
+@dataclass(frozen=True)
+class Standing:
+    """What a product is compared on. None means unknown."""
+
+    hazard: int | None
+    quality_score: float | None
+
+
+def _get_highest_hazard(product: Product) -> int | None:
+    """Return None if the composition, or the hazard of one of its additives, is unknown."""
+    is_rated = all(get_additive(code) for code in product.additive_codes)
+    return product.max_hazard if is_rated else None
+
+
+def _get_own_standing(product: Product) -> Standing:
+    verdict = get_verdict(product.id)
+    quality_score = 0 if verdict.blacklist else verdict.quality_score
+    return Standing(_get_highest_hazard(product), quality_score)
+
+
+def _find_reason(candidate: Standing, own: Standing) -> AlternativeReason | None:
+    """Return why `candidate` is better, or None if it is no better or is worse in any way."""
+    if candidate.hazard is None:
+        return None
+    if own.hazard is not None and candidate.hazard > own.hazard:
+        return None
+    minimum_score = max(own.quality_score or 0, MIN_RECOMMENDED_SCORE)
+    if candidate.quality_score is not None and candidate.quality_score < minimum_score:
+        return None
+
+    if own.hazard is not None and candidate.hazard < own.hazard:
+        if candidate.hazard == 0:
+            return AlternativeReason.NO_RISKY_ADDITIVES
+        return AlternativeReason.SAFER_ADDITIVES
+    if own.quality_score is not None and (candidate.quality_score or 0) > own.quality_score:
+        return AlternativeReason.HIGHER_QUALITY
+    return None
+
+
+def _find_candidates(product: Product, region: str) -> list[Product]:
+    best_known = (
+        select(Product.id, Product.popularity)
+        .where(Product.product_type == product.product_type, Product.max_hazard.is_not(None))
+        .order_by(Product.popularity.desc())
+        .limit(SCANNED_PRODUCT_LIMIT)
+        .subquery()
+    )
+    has_price = exists().where(
+        PriceEntry.gtin == best_known.c.id, PriceEntry.region_id == region, IS_VISIBLE
+    )
+    statement = (
+        select(Product)
+        .join(best_known, best_known.c.id == Product.id)
+        .where(has_price, Product.id != product.id, Product.status == ProductStatus.ACTIVE)
+        .order_by(best_known.c.popularity.desc())
+        .limit(COMPARED_PRODUCT_LIMIT)
+    )
+    if product.max_hazard is not None:
+        statement = statement.where(Product.max_hazard <= product.max_hazard)
+    return list(db.session.scalars(statement))
+
+
+def _get_sort_key(summary: ProductSummary, standing: Standing) -> tuple[float, ...]:
+    """Order by hazard, then quality score, then rating, then price."""
+    return (
+        standing.hazard or 0,
+        -(standing.quality_score or 0),
+        -(summary.rating_avg or 0),
+        summary.avg_price or 0,
+    )
+
+
+def find_alternatives(product: Product, region: str) -> list[Alternative]:
+    if product.product_type is None:
+        return []
+    own_standing = _get_own_standing(product)
+    candidates = _find_candidates(product, region)
+    ranked_alternatives = []
+    summaries = build_product_summaries(candidates, region)
+    for candidate, summary in zip(candidates, summaries, strict=True):
+        standing = Standing(_get_highest_hazard(candidate), summary.quality_score)
+        reason = _find_reason(standing, own_standing)
+        if reason and not summary.blacklisted and summary.avg_price is not None:
+            alternative = Alternative(product=summary, reason=reason)
+            ranked_alternatives.append((_get_sort_key(summary, standing), alternative))
+    ranked_alternatives.sort(key=lambda ranked: ranked[0])
+    return [alternative for _, alternative in ranked_alternatives[:MAX_ALTERNATIVES]]
