@@ -35,6 +35,7 @@ class Product(Base):
             "submitted_by_id",
             postgresql_where=text("submitted_by_id IS NOT NULL"),
         ),
+        Index("ix_products_pending", "id", postgresql_where=text("status = 'pending'")),
     )
 
     # The canonical GTIN.
@@ -51,6 +52,7 @@ class Product(Base):
     additive_codes: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
     # The highest hazard among `additive_codes`; None if the composition is unknown.
     max_hazard: Mapped[int | None] = mapped_column(SmallInteger)
+    # How well known the source says the product is, such as its number of scans.
     popularity: Mapped[int] = mapped_column(server_default="0")
     # The credit that the source's licence asks for.
     attribution: Mapped[str | None]

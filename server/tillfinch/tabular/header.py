@@ -60,16 +60,18 @@ def _normalize_title(title: str) -> str:
 
 
 def _match_columns(titles: list[str], columns: Sequence[Column]) -> dict[str, list[int]]:
-    names_by_title = {
-        _normalize_title(title): column.name
+    """Return the indexes of the titles that match each column. A name outranks its aliases."""
+    normalized_titles = [_normalize_title(title) for title in titles]
+
+    def find_indexes(*names: str) -> list[int]:
+        normalized_names = set(map(_normalize_title, names))
+        return [index for index, title in enumerate(normalized_titles) if title in normalized_names]
+
+    return {
+        column.name: indexes
         for column in columns
-        for title in (column.name, *column.aliases)
+        if (indexes := find_indexes(column.name) or find_indexes(*column.aliases))
     }
-    matches: dict[str, list[int]] = {}
-    for index, title in enumerate(titles):
-        if name := names_by_title.get(_normalize_title(title)):
-            matches.setdefault(name, []).append(index)
-    return matches
 
 
 def _get_unique_indexes(matches: dict[str, list[int]], line_number: int) -> dict[str, int]:

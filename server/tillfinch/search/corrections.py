@@ -1,0 +1,37 @@
+"""Decides whether a query holds a typo, and which words to search for instead."""
+
+from tillfinch.search.lexicon import count_documents, find_corrections
+from tillfinch.search.queries import TextQuery
+
+MIN_WORD_LENGTH = 3
+MAX_WORD_LENGTH = 24
+# The other words of a query choose among this many corrections.
+MAX_CORRECTION_COUNT = 5
+# Catalogues hold typos too. A word that has matches is a typo if a neighbour is this much commoner.
+TYPO_FREQUENCY_RATIO = 100
+
+
+def correct_query(query: TextQuery, *, has_matches: bool) -> TextQuery | None:
+    """Return `query` with its rarest word corrected, or None if no correction is plausible."""
+    words = [group[0] for group in query.word_groups]
+    if not query.prefix or (has_matches and words):
+        return None
+    document_counts = dict(
+        zip([*words, query.prefix], count_documents(words, query.prefix), strict=True)
+    )
+    candidates = [word for word in document_counts if _is_correctable(word)]
+    if not candidates:
+        return None
+    rarest_word = min(candidates, key=document_counts.__getitem__)
+    corrections = find_corrections(
+        rarest_word,
+        is_prefix=rarest_word == query.prefix,
+        limit=MAX_CORRECTION_COUNT if words or query.category else 1,
+    )
+    min_count = TYPO_FREQUENCY_RATIO * document_counts[rarest_word] if has_matches else 0
+    spellings = tuple(word for word, count in corrections.items() if count >= min_count)
+    return query.replace_word(rarest_word, spellings) if spellings else None
+
+
+def _is_correctable(word: str) -> bool:
+    return word.isalpha() and MIN_WORD_LENGTH <= len(word) <= MAX_WORD_LENGTH

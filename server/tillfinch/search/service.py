@@ -1,0 +1,85 @@
+import re
+from contextlib import suppress
+
+from sqlalchemy import select
+
+from tillfinch.categories import Category
+from tillfinch.database import db
+from tillfinch.gtin import normalize_gtin
+from tillfinch.products.models import Product, ProductStatus
+from tillfinch.products.summaries import build_product_summaries
+from tillfinch.schemas import PAGE_SIZE
+from tillfinch.search.corrections import correct_query
+from tillfinch.search.lexicon import count_documents
+from tillfinch.search.matching import configure_planner, match_sorted_tiers, match_tail_tiers
+from tillfinch.search.queries import TextQuery
+from tillfinch.search.schemas import SearchPage
+from tillfinch.tabular.cells import parse_gtin
+from tillfinch.tabular.errors import RowError
+
+MAX_PAGE = 50
+
+
+def search_products(
+    query_text: str, category: Category | None, page: int, region: str | None
+) -> SearchPage:
+    if page > MAX_PAGE:
+        return SearchPage(items=[], next_page=None)
+    page_end = page * PAGE_SIZE
+    gtins = _match_barcode(query_text, category) or _match_text(
+        TextQuery.parse(query_text, category), limit=page_end + 1
+    )
+    products = _load_active_products(gtins[page_end - PAGE_SIZE : page_end])
+    return SearchPage(
+        items=build_product_summaries(products, region),
+        next_page=page + 1 if len(gtins) > page_end and page < MAX_PAGE else None,
+    )
+
+
+def _match_barcode(query_text: str, category: Category | None) -> list[str]:
+    digits = re.sub(r"[\s-]", "", query_text)
+    gtin = normalize_gtin(digits)
+    if gtin is None:
+        return []
+    gtins = [gtin]
+    # An eight-digit code may be a UPC-E, which the catalogue holds in its expanded form.
+    with suppress(RowError):
+        gtins.append(parse_gtin(digits))
+    return [
+        product.id
+        for product in _load_active_products(list(dict.fromkeys(gtins)))
+        if category in (None, product.category)
+    ]
+
+
+def _match_text(query: TextQuery, limit: int) -> list[str]:
+    """Return up to `limit` GTINs: the exact matches, then those of a corrected spelling.
+
+    A larger `limit` only appends to the list, so pages neither overlap nor skip a product.
+    """
+    if not (query.prefix or query.category):
+        return []
+    configure_planner()
+    gtins = _match_all_tiers(query, limit)
+    if len(gtins) < limit and (corrected_query := correct_query(query, has_matches=bool(gtins))):
+        gtins = list(dict.fromkeys(gtins + _match_all_tiers(corrected_query, limit)))
+    return gtins[:limit]
+
+
+def _match_all_tiers(query: TextQuery, limit: int) -> list[str]:
+    gtins = match_sorted_tiers(query.build_conditions(), query.build_boosts(), limit)
+    if len(gtins) < limit:
+        prefix_count = count_documents([], query.prefix)[0] if query.has_long_prefix else 0
+        gtins += match_tail_tiers(query.build_conditions(prefix_count), limit - len(gtins))
+    # A document that moves to the tail between the two statements is in both results.
+    return list(dict.fromkeys(gtins))
+
+
+def _load_active_products(gtins: list[str]) -> list[Product]:
+    """Return the active products among `gtins`, in the same order."""
+    if not gtins:
+        return []
+    products = db.session.scalars(
+        select(Product).where(Product.id.in_(gtins), Product.status == ProductStatus.ACTIVE)
+    )
+    return sorted(products, key=lambda product: gtins.index(product.id))
