@@ -1,5 +1,3 @@
-import { useSyncExternalStore } from "react";
-
 type NetworkState = { isConnected: boolean; isInternetReachable: boolean };
 
 const listeners = new Set<(state: NetworkState) => void>();
@@ -17,8 +15,4 @@ export function addEventListener(listener: (state: NetworkState) => void) {
   return () => void listeners.delete(listener);
 }
 
-export function useNetInfo() {
-  return useSyncExternalStore(addEventListener, () => state);
-}
-
-export default { addEventListener, configure: () => {}, fetch: async () => state };
+export default { addEventListener, configure: () => {}, refresh: async () => state };

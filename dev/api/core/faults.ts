@@ -1,8 +1,8 @@
+import type { Fetch } from "@api/client";
+
 import { matchRoute } from "./matchRoute";
 import { HttpError } from "./responses";
 import type { RouteKey } from "./routeTypes";
-
-export type Fetch = (request: Request) => Promise<Response>;
 
 export type Fault = {
   /** Defaults to every route. */
