@@ -1,0 +1,47 @@
+import { useState } from "react";
+
+import { Viewfinder } from "@components/scanning/Viewfinder";
+import { Sheet } from "@components/sheets/Sheet";
+import { AppText } from "@components/typography/AppText";
+import { useDarkTabBar } from "@navigation/useDarkTabBar";
+import { LastViewedCard } from "@screens/History/components/LastViewedCard";
+import type { ScanResult } from "@utils/parseScanPayload";
+
+import { useScanResults } from "../hooks/useScanResults";
+import { SCAN_SYMBOLOGIES } from "../symbologies";
+import { HistoryButton } from "./HistoryButton";
+import { TypedCodeForm } from "./TypedCodeForm";
+
+export function LiveScanner({ onUnavailable }: { onUnavailable: () => void }) {
+  const { openCodes, openResult } = useScanResults();
+  const [isTyping, setIsTyping] = useState(false);
+  useDarkTabBar();
+
+  function openTypedResult(result: ScanResult) {
+    if (result.kind !== "rejected") setIsTyping(false);
+    openResult(result);
+  }
+
+  return (
+    <>
+      <Viewfinder
+        title="Tillfinch"
+        action={<HistoryButton />}
+        hint="Point at a barcode or a receipt QR code"
+        symbologies={SCAN_SYMBOLOGIES}
+        isPaused={isTyping}
+        onScan={openCodes}
+        onTypeCode={() => setIsTyping(true)}
+        onUnavailable={onUnavailable}
+      >
+        <LastViewedCard />
+      </Viewfinder>
+      <Sheet isOpen={isTyping} title="Type the code" onClose={() => setIsTyping(false)}>
+        <AppText variant="small" color="muted">
+          Enter all the digits printed under the barcode.
+        </AppText>
+        <TypedCodeForm shouldAutoFocus onResult={openTypedResult} />
+      </Sheet>
+    </>
+  );
+}
