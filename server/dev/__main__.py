@@ -1,10 +1,11 @@
 """The development server: the API with a mail sink, a receipt lookup stand-in and demo data."""
 
 import os
+from threading import Thread
 
 import click
 from celery import Celery
-from celery.beat import EmbeddedService
+from celery.beat import Scheduler, Service
 from celery.contrib.testing.worker import start_worker
 from flask_cors import CORS
 from flask_migrate import upgrade
@@ -33,7 +34,8 @@ def _print_addresses(host: str, port: int, mailbox_port: int) -> None:
 
 
 def _start_beat(celery: Celery) -> None:
-    EmbeddedService(celery, thread=True, scheduler_cls="celery.beat:Scheduler").start()
+    beat = Service(celery, scheduler_cls=Scheduler)
+    Thread(target=beat.start, daemon=True).start()
 
 
 @click.command()

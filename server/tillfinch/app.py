@@ -12,9 +12,9 @@ from tillfinch.auth.limits import register_rate_limits
 from tillfinch.auth.mail import register_mail
 from tillfinch.cards import routes as card_routes
 from tillfinch.config import Settings
-from tillfinch.database import db
+from tillfinch.database import db, register_database
 from tillfinch.errors import ErrorResponse, raise_validation_error, register_error_handlers
-from tillfinch.events.sockets import register_sockets
+from tillfinch.events.sockets import AsyncMode, register_sockets
 from tillfinch.feeds import commands as feed_commands
 from tillfinch.logs import configure_logging, register_request_logging
 from tillfinch.moderation import routes as moderation_routes
@@ -32,7 +32,7 @@ from tillfinch.stores import commands as store_commands
 from tillfinch.stores import routes as store_routes
 from tillfinch.submissions import routes as submission_routes
 from tillfinch.system import routes as system_routes
-from tillfinch.tasks import create_celery
+from tillfinch.tasks import register_celery
 from tillfinch.uploads import routes as upload_routes
 from tillfinch.users import commands as user_commands
 from tillfinch.users import routes as user_routes
@@ -40,7 +40,6 @@ from tillfinch.users import routes as user_routes
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 # Routes that take a photo raise this for their own request.
 MAX_REQUEST_BYTES = 256 * 1024
-DATABASE_TIMEOUT_SECONDS = 3
 
 _BLUEPRINTS = (
     system_routes.blueprint,
@@ -68,7 +67,13 @@ _COMMAND_GROUPS = (
 )
 
 
-def create_app(settings: Settings, *, async_mode: str = "threading", testing: bool = False) -> Api:
+def create_app(
+    settings: Settings,
+    *,
+    async_mode: AsyncMode = "threading",
+    statement_timeout_seconds: int = 0,
+    testing: bool = False,
+) -> Api:
     """Build the application. `async_mode` is Flask-SocketIO's, and must match the WSGI server."""
     configure_logging()
     app = Api(
@@ -86,17 +91,9 @@ def create_app(settings: Settings, *, async_mode: str = "threading", testing: bo
         TESTING=testing,
         MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES,
         COMPRESS_ALGORITHM="gzip",
-        SQLALCHEMY_DATABASE_URI=settings.database_url,
-        SQLALCHEMY_ENGINE_OPTIONS={
-            "pool_size": settings.database_pool_size,
-            "pool_timeout": DATABASE_TIMEOUT_SECONDS,
-            "pool_pre_ping": True,
-            "hide_parameters": True,
-            "connect_args": {"connect_timeout": DATABASE_TIMEOUT_SECONDS},
-        },
     )
 
-    db.init_app(app)
+    register_database(app, settings, statement_timeout_seconds)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     Compress(app)
     for blueprint in _BLUEPRINTS:
@@ -110,6 +107,6 @@ def create_app(settings: Settings, *, async_mode: str = "threading", testing: bo
     register_rate_limits(app, settings)
     register_mail(app, settings)
     register_sockets(app, settings, async_mode)
-    create_celery(app, settings)
+    register_celery(app, settings)
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]
     return app

@@ -5,9 +5,15 @@ from datetime import UTC, datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 
+from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import DateTime, Enum, MetaData, Text, event
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction
+
+from tillfinch.config import Settings
+
+CONNECT_TIMEOUT_SECONDS = 3
 
 GtinColumn = Text(collation="C")
 
@@ -36,6 +42,39 @@ class Base(DeclarativeBase):
 
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def register_database(app: Flask, settings: Settings, statement_timeout_seconds: int) -> None:
+    """A `statement_timeout_seconds` of 0 lets imports and tasks run for as long as they need."""
+    timeout_ms = statement_timeout_seconds * 1000
+    app.config["SQLALCHEMY_DATABASE_URI"] = settings.database_url
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        "pool_size": settings.database_pool_size,
+        "pool_timeout": CONNECT_TIMEOUT_SECONDS,
+        "pool_pre_ping": True,
+        "hide_parameters": True,
+        "connect_args": {
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "tcp_user_timeout": timeout_ms,
+            # Compiling a plan takes longer than running any of this application's statements.
+            "options": f"-c statement_timeout={timeout_ms} -c jit=off",
+        },
+    }
+    db.init_app(app)
+
+
+def require_database(app: Flask) -> None:
+    """Exit with one line if PostgreSQL is unreachable."""
+    with app.app_context():
+        try:
+            db.engine.connect().close()
+        except OperationalError as error:
+            reason = str(error.orig).splitlines()[0]
+            raise SystemExit(
+                f"Cannot connect to PostgreSQL; check DATABASE_URL ({reason})"
+            ) from None
+        # A pooled connection must not be shared with forked worker processes.
+        db.engine.dispose()
 
 
 def get_utc_now() -> datetime:

@@ -1,5 +1,6 @@
 """The one error shape of the API. A `message` is shown to the user as it is."""
 
+from functools import partial
 from typing import NoReturn
 
 import kombu.exceptions
@@ -65,8 +66,8 @@ def _handle_http_exception(error: HTTPException) -> Response:
     return response
 
 
-def _handle_unavailable_dependency(error: Exception) -> Response:
-    logger.error("dependency_unavailable", **describe_exception(error))
+def _handle_unavailable_dependency(setting_name: str, error: Exception) -> Response:
+    logger.error("dependency_unavailable", setting=setting_name, **describe_exception(error))
     return _build_response(503, "unavailable", "Tillfinch is unavailable. Try again in a moment.")
 
 
@@ -78,11 +79,12 @@ def _handle_unexpected_error(error: Exception) -> Response:
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, _handle_api_error)
     app.register_error_handler(HTTPException, _handle_http_exception)
-    for exception_class in (
-        sqlalchemy.exc.OperationalError,
-        sqlalchemy.exc.TimeoutError,
-        kombu.exceptions.OperationalError,
+    for exception_class, setting_name in (
+        (sqlalchemy.exc.OperationalError, "DATABASE_URL"),
+        (sqlalchemy.exc.TimeoutError, "DATABASE_POOL_SIZE"),
+        (kombu.exceptions.OperationalError, "REDIS_URL"),
     ):
-        app.register_error_handler(exception_class, _handle_unavailable_dependency)
+        handler = partial(_handle_unavailable_dependency, setting_name)
+        app.register_error_handler(exception_class, handler)
     if not app.testing:
         app.register_error_handler(Exception, _handle_unexpected_error)

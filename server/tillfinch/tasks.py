@@ -13,13 +13,13 @@ from tillfinch.search import tasks as search_tasks
 BROKER_TIMEOUT_SECONDS = 1
 
 
-def create_celery(app: Flask, settings: Settings) -> Celery:
+def register_celery(app: Flask, settings: Settings) -> None:
     class AppContextTask(Task):  # type: ignore[type-arg]
         def __call__(self, *args: Any, **kwargs: Any) -> Any:  # noqa: ANN401
             with app.app_context():
                 return self.run(*args, **kwargs)
 
-    celery = Celery("tillfinch", task_cls=AppContextTask)
+    celery: Celery = Celery("tillfinch", task_cls=AppContextTask)
     celery.conf.update(
         broker_url=settings.redis_url or "memory://",
         broker_connection_max_retries=None,
@@ -39,4 +39,3 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
     )
     celery.set_default()
     app.extensions["celery"] = celery
-    return celery

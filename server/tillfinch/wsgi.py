@@ -3,4 +3,9 @@
 from tillfinch.app import create_app
 from tillfinch.config import load_settings
 
-app = create_app(load_settings(), async_mode="gevent")
+# The app stops waiting for an answer after 10 seconds.
+STATEMENT_TIMEOUT_SECONDS = 8
+
+app = create_app(
+    load_settings(), async_mode="gevent", statement_timeout_seconds=STATEMENT_TIMEOUT_SECONDS
+)

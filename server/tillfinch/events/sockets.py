@@ -1,5 +1,7 @@
 """The Socket.IO endpoint. Anyone may watch a product; the other rooms need a valid token."""
 
+from typing import Literal
+
 from flask import Flask
 from flask_socketio import SocketIO, join_room, leave_room, rooms
 from socketio import RedisManager
@@ -8,6 +10,8 @@ from tillfinch.auth.tokens import find_user_by_token
 from tillfinch.config import Settings
 from tillfinch.events.publishing import MODERATORS_ROOM, get_account_room, get_product_room
 from tillfinch.gtin import normalize_gtin
+
+AsyncMode = Literal["threading", "gevent"]
 
 MAX_ROOMS_PER_SOCKET = 50
 MAX_MESSAGE_BYTES = 10_000
@@ -39,7 +43,7 @@ def _unwatch_product(code: object) -> None:
         leave_room(get_product_room(gtin))
 
 
-def register_sockets(app: Flask, settings: Settings, async_mode: str) -> None:
+def register_sockets(app: Flask, settings: Settings, async_mode: AsyncMode) -> None:
     client_manager = None
     if settings.redis_url is not None:
         client_manager = RedisManager(
@@ -47,7 +51,7 @@ def register_sockets(app: Flask, settings: Settings, async_mode: str) -> None:
             channel="tillfinch",
             redis_options={"socket_connect_timeout": REDIS_CONNECT_TIMEOUT_SECONDS},
         )
-    socketio = SocketIO(
+    socketio = SocketIO(  # type: ignore[call-arg]  # The stubs lack `transports`.
         app,
         async_mode=async_mode,
         client_manager=client_manager,
