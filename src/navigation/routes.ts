@@ -34,6 +34,7 @@ export type RootStackParamList = {
   Browser: { url: string };
   ReceiptConfirm: ReceiptCode;
   ReceiptDetail: { receiptId: string };
+  ReceiptItemEditor: { receiptId: string; itemId?: string };
   CategoryItems: { month: string; category: string };
   Card: { cardId: string };
   CardEditor: { cardId?: string; scannedCard?: ScannedCard } | undefined;
