@@ -10,11 +10,15 @@ import ahocorasick  # type: ignore[import-not-found]
 
 from tillfinch.additives.table import load_additives
 
-# Longest first, so that `_get_stem` removes a whole ending.
-_RUSSIAN_ENDINGS = (
-    *("ого", "его", "ому", "ыми", "ими", "ами", "ями", "ием", "ая", "ой", "ую", "ый", "ий"),
-    *("ое", "ые", "ие", "ых", "их", "ым", "им", "ом", "ем", "ов", "ей", "ам", "ах", "ия", "ию"),
-    *("ью", "а", "я", "ы", "и", "у", "ю", "е", "о", "ь", ""),
+# The endings that names in the table have, longest first so that `_get_stem` removes a whole one.
+_DICTIONARY_ENDINGS = (
+    *("ого", "ая", "ой", "ый", "ий", "ое", "ые", "ие", "ых", "ов", "ия"),
+    *("а", "я", "ы", "и", "е", "о", "ь", ""),
+)
+# Never removed from a name, because they also end nominatives such as "аспартам" and "лизоцим".
+_OBLIQUE_ENDINGS = (
+    *("его", "ому", "ыми", "ими", "ами", "ями", "ием", "ую", "их", "ым", "им", "ом", "ем"),
+    *("ей", "ам", "ах", "ию", "ью", "у", "ю"),
 )
 # Marks a synonym that is an ordinary food, unless the text calls it a colour.
 _COLOUR_CONTEXT_SUFFIX = " (colour)"
@@ -106,7 +110,7 @@ def _add_phrase(root: PhraseNode, phrase: tuple[str, ...], code: str) -> PhraseN
 def _get_endings(word: str) -> tuple[str, ...]:
     if len(word) < _MIN_STEM_LENGTH or not word.isalpha():
         return ("",)
-    return _RUSSIAN_ENDINGS if _CYRILLIC_LETTER.search(word) else ("s", "")
+    return _DICTIONARY_ENDINGS if _CYRILLIC_LETTER.search(word) else ("s", "")
 
 
 def _get_stem(word: str) -> str:
@@ -115,4 +119,7 @@ def _get_stem(word: str) -> str:
 
 
 def _generate_forms(stem: str) -> list[str]:
-    return [stem + ending for ending in _get_endings(stem)]
+    endings = _get_endings(stem)
+    if endings is _DICTIONARY_ENDINGS:
+        endings += _OBLIQUE_ENDINGS
+    return [stem + ending for ending in endings]

@@ -6,7 +6,7 @@ from tillfinch.additives.mentions import AdditiveMention
 from tillfinch.additives.name_index import PhraseNode, load_name_index
 
 # A comma ends a name, except inside one such as "моно-, диглицериды" or "propane-1,2-diol".
-_WORD_GAP = re.compile(r"[\s\-‐‑–_*#№.'’&/]+|-?,\s?(?=диглиц|diglyc|[0-9]-)", re.IGNORECASE)
+_WORD_GAP = re.compile(r"-?,\s?(?=диглиц|diglyc|[0-9]-)|[\s\-‐‑–_*#№.'’&/]+", re.IGNORECASE)
 _CONJUNCTION = r"(?:\s*[&/]\s*|,?\s+(?:and/or|and|or|и|или)\s+)"
 _CONJUNCTION_GAP = re.compile(_CONJUNCTION, re.IGNORECASE)
 _LIST_GAP = re.compile(rf"(?:{_CONJUNCTION}|,\s*)#?", re.IGNORECASE)
@@ -65,7 +65,7 @@ def _match_longest_name(
     for word_index in range(first_index, len(words)):
         stem, start, end = words[word_index]
         child = node.children.get(stem)
-        if child is None or (previous_end and not _WORD_GAP.fullmatch(text, previous_end, start)):
+        if child is None or (previous_end and not _is_word_gap(text, previous_end, start)):
             break
         if child.code and (not child.requires_colour_context or _is_colour(text, start, end)):
             longest_name = (child.code, word_index, node)
@@ -91,6 +91,11 @@ def _add_coordinated_name(
         mentions.pop()
     if not mentions or mentions[-1].end <= start:
         mentions.append(AdditiveMention(node.code, start, end))
+
+
+def _is_word_gap(text: str, start: int, end: int) -> bool:
+    gap = _WORD_GAP.match(text, start)
+    return gap is not None and gap.end() == end
 
 
 def _is_colour(text: str, start: int, end: int) -> bool:
