@@ -2,6 +2,8 @@ import type { ResponseBody } from "./core/routeTypes";
 
 export type User = ResponseBody<"GET /me">;
 
+const EXPERT_THRESHOLDS = { expertReviewCount: 10, expertThanksCount: 50 };
+
 export const SAMPLE_USERS = {
   member: {
     id: "00000000-0000-4000-8000-000000000001",
@@ -13,6 +15,7 @@ export const SAMPLE_USERS = {
     reviewCount: 3,
     isExpert: false,
     createdAt: "2025-03-14T09:00:00Z",
+    ...EXPERT_THRESHOLDS,
   },
   expert: {
     id: "00000000-0000-4000-8000-000000000002",
@@ -24,6 +27,7 @@ export const SAMPLE_USERS = {
     reviewCount: 37,
     isExpert: true,
     createdAt: "2024-06-02T09:00:00Z",
+    ...EXPERT_THRESHOLDS,
   },
   moderator: {
     id: "00000000-0000-4000-8000-000000000003",
@@ -35,6 +39,7 @@ export const SAMPLE_USERS = {
     reviewCount: 0,
     isExpert: false,
     createdAt: "2024-01-20T09:00:00Z",
+    ...EXPERT_THRESHOLDS,
   },
 } satisfies Record<string, User>;
 

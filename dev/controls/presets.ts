@@ -15,7 +15,7 @@ export const CODE_PRESETS: Record<string, ScannedCode> = {
   Product: { payload: DEMO_GTIN, symbology: "ean-13" },
   "Blacklisted product": { payload: "4609990000029", symbology: "ean-13" },
   "Marking code": { payload: "(01)04600000000013", symbology: "data-matrix" },
-  "Unknown product": { payload: "4609990008889", symbology: "ean-13" },
+  "Unknown product": { payload: "4607001770016", symbology: "ean-13" },
   "Wrong check digit": { payload: "1234567890123", symbology: "ean-13" },
   Receipt: createReceiptCode("9999078900001235"),
   "Receipt, slow lookup": createReceiptCode("9999078900000001"),

@@ -1,4 +1,4 @@
-import { createRoot } from "react-dom/client";
+import { registerRootComponent } from "expo";
 
 import { connectSocket } from "@api/socket";
 
@@ -32,7 +32,7 @@ export type LaunchOptions = {
 export type Preview = ReturnType<typeof createPreview>;
 
 /** Returns the controls of one simulated phone, for the control panel and for Playwright. */
-export function createPreview(container: HTMLElement) {
+export function createPreview() {
   const api = createMemoryApi();
   const faults = createFaultInjector();
   const phone = createSimulatedPhone(localStorage);
@@ -48,7 +48,7 @@ export function createPreview(container: HTMLElement) {
       await phone.device.keychain.setToken(token);
     }
 
-    createRoot(container).render(
+    registerRootComponent(() => (
       <PhoneFrame>
         <App
           device={phone.device}
@@ -57,8 +57,8 @@ export function createPreview(container: HTMLElement) {
           createSocket={apiUrl ? connectSocket : api.createSocket}
           initialNavigationState={route && buildNavigationState(route)}
         />
-      </PhoneFrame>,
-    );
+      </PhoneFrame>
+    ));
   }
 
   return { api, faults, phone, launchApp, setFontScale };

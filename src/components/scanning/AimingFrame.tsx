@@ -1,9 +1,10 @@
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@components/typography/AppText";
-import { BAR_MAX_FONT_SCALE, fixedColors, radii, spacing } from "@constants/theme";
+import { fixedColors, radii, spacing } from "@constants/theme";
 
 const LINE_WIDTH = 4;
+const MAX_FONT_SCALE = 1.6;
 
 const CORNER_STYLES = [
   { top: 0, left: 0 },
@@ -26,7 +27,7 @@ export function AimingFrame({ hint }: { hint: string }) {
         weight="medium"
         color="white"
         align="center"
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.hint}
       >
         {hint}

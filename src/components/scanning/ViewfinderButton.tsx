@@ -3,9 +3,11 @@ import { StyleSheet, View } from "react-native";
 import { Touchable } from "@components/buttons/Touchable";
 import { Icon, type IconName } from "@components/media/Icon";
 import { AppText } from "@components/typography/AppText";
-import { BAR_MAX_FONT_SCALE, fixedColors, radii, spacing } from "@constants/theme";
+import { fixedColors, radii, spacing } from "@constants/theme";
 
 const CIRCLE_SIZE = 56;
+/** Three labels share the width of the smallest phone. */
+const MAX_FONT_SCALE = 1.4;
 
 type ViewfinderButtonProps = {
   icon: IconName;
@@ -32,7 +34,7 @@ export function ViewfinderButton({ icon, label, onPress, isOn }: ViewfinderButto
         weight="medium"
         color="white"
         align="center"
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
         {label}
       </AppText>
