@@ -43,6 +43,7 @@ def create_products() -> None:
         sa.Column("status", sa.String(32), server_default="active", nullable=False),
         sa.Column("source", sa.String(32), server_default="catalogue", nullable=False),
         sa.Column("submitted_by_id", sa.Uuid(), sa.ForeignKey("users.id", ondelete="SET NULL")),
+        sa.Column("submitted_at", sa.DateTime(timezone=True)),
     )
     op.create_index(
         "ix_products_product_type_popularity",
@@ -57,7 +58,7 @@ def create_products() -> None:
         postgresql_where="submitted_by_id IS NOT NULL",
     )
     op.create_index(
-        "ix_products_pending", "products", ["id"], postgresql_where="status = 'pending'"
+        "ix_products_pending", "products", ["submitted_at"], postgresql_where="status = 'pending'"
     )
 
 

@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -35,7 +36,7 @@ class Product(Base):
             "submitted_by_id",
             postgresql_where=text("submitted_by_id IS NOT NULL"),
         ),
-        Index("ix_products_pending", "id", postgresql_where=text("status = 'pending'")),
+        Index("ix_products_pending", "submitted_at", postgresql_where=text("status = 'pending'")),
     )
 
     # The canonical GTIN.
@@ -64,6 +65,7 @@ class Product(Base):
     submitted_by_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL")
     )
+    submitted_at: Mapped[datetime | None]
 
     @property
     def rating_avg(self) -> float | None:

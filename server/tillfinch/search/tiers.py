@@ -40,7 +40,9 @@ _SELECT_MOVES = text(f"""
 
 _MOVE_DOCUMENTS = text("""
     UPDATE search_documents SET tier = :tier
-    WHERE gtin IN (SELECT gtin FROM search_documents WHERE gtin = ANY(:gtins) FOR UPDATE SKIP LOCKED)
+    WHERE gtin IN (
+        SELECT gtin FROM search_documents WHERE gtin = ANY(:gtins) FOR UPDATE SKIP LOCKED
+    )
 """)
 
 _MERGE_PENDING_LISTS = text(

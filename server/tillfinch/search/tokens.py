@@ -4,7 +4,7 @@ from functools import lru_cache
 from itertools import takewhile
 
 from tillfinch.categories import Category
-from tillfinch.search.words import is_cyrillic, split_words, split_words_at_apostrophes
+from tillfinch.search.words import APOSTROPHES, is_cyrillic, split_chunk
 
 # A prefix this short has too many completions to merge at query time, so it is a lexeme itself.
 MAX_INDEXED_PREFIX_LENGTH = 3
@@ -28,26 +28,38 @@ def format_category_token(category: Category) -> str:
 
 
 def build_tokens(name: str, brand: str, category: Category) -> str:
-    """Return the tsvector literal of a product."""
-    name_words = split_words(name)
-    brand_words = split_words(brand)
-    words = {*name_words, *brand_words}
-    words.update(word for word in split_words_at_apostrophes(f"{name} {brand}") if len(word) > 1)
+    """Return the tsvector literal of a product. PostgreSQL removes the repeated lexemes."""
+    name_words, name_tokens = _tokenize_text(name)
+    brand_words, brand_tokens = _tokenize_text(brand)
     keywords = [*_find_head_word(name_words), *brand_words]
-    return " ".join(
-        [
-            *map(_format_word_with_prefixes, words),
-            *(f"{format_word_token(word)}:1{KEYWORD_WEIGHT}" for word in keywords),
-            format_category_token(category),
-        ]
-    )
+    keyword_tokens = "".join([f"{format_word_token(word)}:1{KEYWORD_WEIGHT} " for word in keywords])
+    return name_tokens + brand_tokens + keyword_tokens + format_category_token(category)
 
 
+def _tokenize_text(text: str) -> tuple[list[str], str]:
+    words: list[str] = []
+    tokens = ""
+    for chunk_words, chunk_tokens in map(_tokenize_chunk, text.split()):
+        words += chunk_words
+        tokens += chunk_tokens
+    return words, tokens
+
+
+# Most words of an import have occurred before.
 @lru_cache(maxsize=100_000)
-def _format_word_with_prefixes(word: str) -> str:
-    lengths = range(1, min(len(word), MAX_INDEXED_PREFIX_LENGTH) + 1)
-    prefix_tokens = [format_prefix_token(word[:length]) for length in lengths]
-    return " ".join([format_word_token(word), *prefix_tokens])
+def _tokenize_chunk(chunk: str) -> tuple[tuple[str, ...], str]:
+    words = split_chunk(chunk)
+    indexed_words = words
+    if not APOSTROPHES.isdisjoint(chunk):
+        # `L'Oréal` is found by `oreal` too, and `Reese's` by `reese`.
+        parts = split_chunk(chunk, split_at_apostrophes=True)
+        indexed_words = words + [part for part in parts if len(part) > 1]
+    tokens = ""
+    for word in indexed_words:
+        tokens += f"{format_word_token(word)} "
+        for length in range(1, min(len(word), MAX_INDEXED_PREFIX_LENGTH) + 1):
+            tokens += f"{format_prefix_token(word[:length])} "
+    return tuple(words), tokens
 
 
 def _find_head_word(name_words: list[str]) -> list[str]:

@@ -5,12 +5,13 @@ This runs in Python, so that results do not depend on the database's locale.
 
 import re
 import unicodedata
-from functools import cache, lru_cache
+from functools import cache
 
 MAX_WORD_LENGTH = 50
 
 _LETTER_REPLACEMENTS = {"й": "й", "æ": "ae", "œ": "oe", "ø": "o", "ł": "l", "đ": "d", "ı": "i"}
-_APOSTROPHES = "'’‘`´ʼ"
+APOSTROPHES = frozenset("'’‘`´ʼ")
+_PLAIN_WORD = re.compile("[a-z]+|[а-я]+")
 _NUMBER_OR_WORD = re.compile(r"[0-9]+(?:[.,][0-9]+)?|[^\W_0-9]+(?:'[^\W_0-9]+)*")
 
 _LATIN_LETTER = re.compile("[a-z]")
@@ -24,33 +25,32 @@ _SINGLE_SCRIPT_RUN = re.compile("[a-z]+|[^a-z]+")
 
 def split_words(text: str) -> list[str]:
     """Return the words of `text` in order: `L'Oréal 0,5л` gives `loreal`, `0.5` and `л`."""
-    return [word for chunk in text.split() for word in _split_chunk(chunk, "")]
+    return [word for chunk in text.split() for word in split_chunk(chunk)]
 
 
-def split_words_at_apostrophes(text: str) -> list[str]:
-    """Like `split_words`, but `L'Oréal` gives `l` and `oreal`."""
-    return [word for chunk in text.split() for word in _split_chunk(chunk, " ")]
+def split_chunk(chunk: str, *, split_at_apostrophes: bool = False) -> list[str]:
+    """Split text that holds no whitespace."""
+    if _PLAIN_WORD.fullmatch(lowercase_chunk := chunk.lower()):
+        return [lowercase_chunk[:MAX_WORD_LENGTH]]
+    folded_chunk = "".join(map(_fold_character, unicodedata.normalize("NFC", chunk)))
+    return [
+        word[:MAX_WORD_LENGTH]
+        for match in _NUMBER_OR_WORD.findall(folded_chunk)
+        for part in match.replace(",", ".")
+        .replace("'", " " if split_at_apostrophes else "")
+        .split()
+        for word in _unify_script(part)
+    ]
 
 
 def is_cyrillic(word: str) -> bool:
-    return _CYRILLIC_LETTER.match(word) is not None
-
-
-@lru_cache(maxsize=100_000)
-def _split_chunk(chunk: str, apostrophe_replacement: str) -> tuple[str, ...]:
-    folded_chunk = "".join(map(_fold_character, unicodedata.normalize("NFC", chunk)))
-    return tuple(
-        word[:MAX_WORD_LENGTH]
-        for match in _NUMBER_OR_WORD.findall(folded_chunk)
-        for part in match.replace(",", ".").replace("'", apostrophe_replacement).split()
-        for word in _unify_script(part)
-    )
+    return "а" <= word[:1] <= "я"
 
 
 @cache
 def _fold_character(character: str) -> str:
     """Fold case and remove accents, so `Ё` becomes `е`. `й` is a letter of its own."""
-    if character in _APOSTROPHES:
+    if character in APOSTROPHES:
         return "'"
     # Symbols such as ™ and № would decompose into letters.
     if unicodedata.category(character).startswith("S"):

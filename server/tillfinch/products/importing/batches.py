@@ -1,5 +1,6 @@
 """Splits a catalogue file into batches, and imports one batch in a worker process."""
 
+import gc
 import multiprocessing
 import os
 import signal
@@ -22,6 +23,8 @@ from tillfinch.tabular.reader import Row
 # These bound each process's memory and the time for which a batch holds its row locks.
 MAX_BATCH_ROW_COUNT = 10_000
 MAX_BATCH_CHARACTER_COUNT = 6_000_000
+
+_GARBAGE_COLLECTION_THRESHOLD = 200_000
 
 
 class Rejection(NamedTuple):
@@ -88,6 +91,8 @@ def initialize_worker() -> None:
     """Leave Ctrl+C to the parent process, and exit when it does, even if it is killed."""
     signal.signal(signal.SIGINT, signal.SIG_IGN)
     threading.Thread(target=_exit_with_parent, daemon=True).start()
+    # A batch allocates many objects and no cycles; the default threshold rescans them often.
+    gc.set_threshold(_GARBAGE_COLLECTION_THRESHOLD)
 
 
 def _exit_with_parent() -> None:

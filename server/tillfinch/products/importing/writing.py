@@ -61,7 +61,8 @@ _UPSERT_STAGED_PRODUCTS = text(f"""
         {", ".join(f"{name} = excluded.{name}" for name in _DEFAULT_FIELDS)},
         status = CASE products.source WHEN 'user' THEN 'active' ELSE products.status END,
         source = 'catalogue',
-        submitted_by_id = NULL
+        submitted_by_id = NULL,
+        submitted_at = NULL
     RETURNING id, name, brand, category, popularity, rating_count, status
 """)
 
@@ -72,7 +73,7 @@ def write_products(
     """Add or update products and their search documents. The caller commits."""
     connection.execute(_CONFIGURE_TRANSACTION)
     stored_rows = connection.execute(_SELECT_STORED_PRODUCTS, {"gtins": " ".join(fields_by_gtin)})
-    stored_by_gtin = {row.id: row for row in stored_rows}
+    stored_by_gtin = {row.id: row for row in stored_rows.all()}
     outcomes: Counter[RowOutcome] = Counter()
     changed_rows = []
     # Rows are locked in GTIN order, so concurrent imports cannot deadlock.
@@ -103,6 +104,6 @@ def _upsert_rows(connection: Connection, rows: list[tuple[object, ...]]) -> None
     with driver_connection.cursor().copy("COPY staged_products FROM STDIN") as copy:
         for row in rows:
             copy.write_row(row)
-    products = connection.execute(_UPSERT_STAGED_PRODUCTS)
+    products = connection.execute(_UPSERT_STAGED_PRODUCTS).all()
     active_products = [product for product in products if product.status == ProductStatus.ACTIVE]
     index_active_products(connection, cast(list[SearchableProduct], active_products))
