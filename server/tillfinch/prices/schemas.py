@@ -28,8 +28,7 @@ class PriceSummary(ApiModel):
     average_minor: int | None = None
     lowest: LowestPrice | None = None
     store_count: int = 0
-    # Oldest first.
-    history: list[PricePoint] = []
+    history: list[PricePoint] = Field(default=[], description="Oldest first.")
 
 
 class StorePrice(ApiModel):
