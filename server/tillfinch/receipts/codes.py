@@ -5,7 +5,6 @@ from datetime import datetime
 
 FISCAL_NUMBER_PATTERN = r"^[0-9]{1,20}$"
 RECEIPT_ID_PATTERN = r"^[0-9]{1,20}-[0-9]{1,20}-[0-9]{1,20}$"
-MAX_AMOUNT_MINOR = 10**12
 
 
 @dataclass(frozen=True)

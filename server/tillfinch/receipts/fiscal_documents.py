@@ -13,13 +13,14 @@ from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, ValidationEr
 from pydantic.alias_generators import to_camel
 
 from tillfinch.gtin import has_valid_check_digit, is_in_store_code, normalize_gtin
-from tillfinch.receipts.codes import MAX_AMOUNT_MINOR, ReceiptCode, build_receipt_id
+from tillfinch.money import MAX_AMOUNT_MINOR
+from tillfinch.receipts.codes import ReceiptCode, build_receipt_id
 from tillfinch.receipts.failures import FetchFailure, ReceiptLookupError
 from tillfinch.receipts.store_names import derive_store_name
 
 MAX_ITEM_COUNT = 1000
 MAX_QUANTITY = 1_000_000
-ITEM_NAME_MAX_LENGTH = 256
+MAX_ITEM_NAME_LENGTH = 256
 
 _DOCUMENT_PATHS = ((), ("ticket", "document", "receipt"), ("data", "json"))
 _PRODUCT_CODE_FIELDS = ("productCodeNew", "productCodeData")
@@ -34,7 +35,7 @@ def _clean_text(value: object) -> str:
     """Collapse the padding and control characters that tills print into single spaces."""
     text = value if isinstance(value, str) else ""
     printable_text = "".join(character if character.isprintable() else " " for character in text)
-    return " ".join(printable_text.split())[:ITEM_NAME_MAX_LENGTH]
+    return " ".join(printable_text.split())[:MAX_ITEM_NAME_LENGTH]
 
 
 Text = Annotated[str, BeforeValidator(_clean_text)]

@@ -4,7 +4,9 @@ import time
 from http import HTTPStatus
 
 import httpx
+from pydantic import SecretStr
 
+from tillfinch.money import format_amount
 from tillfinch.receipts.codes import ReceiptCode
 from tillfinch.receipts.failures import FetchFailure, ReceiptLookupError
 from tillfinch.receipts.fiscal_documents import FiscalDocument, parse_fiscal_document
@@ -14,7 +16,7 @@ RESPONSE_TIMEOUT_SECONDS = 15
 MAX_RESPONSE_BYTES = 5_000_000
 
 
-def request_fiscal_document(code: ReceiptCode, url: str, token: str | None) -> FiscalDocument:
+def request_fiscal_document(code: ReceiptCode, url: str, token: SecretStr | None) -> FiscalDocument:
     """Make one request for the document of `code`. Raises ReceiptLookupError."""
     deadline = time.monotonic() + RESPONSE_TIMEOUT_SECONDS
     try:
@@ -22,7 +24,7 @@ def request_fiscal_document(code: ReceiptCode, url: str, token: str | None) -> F
             "POST",
             url,
             json=_build_request_body(code),
-            headers={"Authorization": f"Bearer {token}"} if token else {},
+            headers={"Authorization": f"Bearer {token.get_secret_value()}"} if token else {},
             timeout=httpx.Timeout(RESPONSE_TIMEOUT_SECONDS, connect=CONNECT_TIMEOUT_SECONDS),
         ) as response:
             _check_status(response)
@@ -33,10 +35,9 @@ def request_fiscal_document(code: ReceiptCode, url: str, token: str | None) -> F
 
 
 def _build_request_body(code: ReceiptCode) -> dict[str, str]:
-    major_units, minor_units = divmod(code.total_minor, 100)
     return {
         "t": code.purchased_at.strftime("%Y%m%dT%H%M%S"),
-        "s": f"{major_units}.{minor_units:02}",
+        "s": format_amount(code.total_minor),
         "fn": code.fiscal_drive,
         "i": code.doc_number,
         "fp": code.fiscal_sign,

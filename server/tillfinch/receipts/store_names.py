@@ -2,7 +2,7 @@
 
 import re
 
-STORE_NAME_MAX_LENGTH = 100
+from tillfinch.stores.names import MAX_STORE_NAME_LENGTH
 
 _QUOTED_TEXT = re.compile(r'["«“]([^"«»“”]*[^\W\d_][^"«»“”]*)["»”]')
 _ADDRESS = re.compile(r"\b(?:г|ул|д|пр-к?т|пер|обл|ш)[.,]|https?://", re.IGNORECASE)
@@ -20,7 +20,7 @@ _SEPARATORS = " -–—_;:,./\"'"
 def derive_store_name(retail_place: str, legal_entity: str) -> str | None:
     """Return the brand in `retail_place`, or else the name of `legal_entity`, or else None."""
     brand = "" if _ADDRESS.search(retail_place) else _extract_brand(retail_place)
-    return (brand or _extract_brand(legal_entity))[:STORE_NAME_MAX_LENGTH] or None
+    return (brand or _extract_brand(legal_entity))[:MAX_STORE_NAME_LENGTH] or None
 
 
 def _extract_brand(text: str) -> str:
