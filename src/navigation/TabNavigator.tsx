@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useState } from "react";
 
 import { ColorSchemeOverride, useTheme } from "@contexts/ThemeContext";
+import { OfflineScanResolver } from "@screens/History/components/OfflineScanResolver";
 import { ProfileScreen } from "@screens/Profile/ProfileScreen";
 import { ReceiptsScreen } from "@screens/Receipts/ReceiptsScreen";
 import { ScanScreen } from "@screens/Scan/ScanScreen";
@@ -20,6 +21,7 @@ export function TabNavigator() {
 
   return (
     <DarkTabBarContext value={setIsTabBarDark}>
+      <OfflineScanResolver />
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
         tabBar={(props) => (

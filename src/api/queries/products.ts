@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 
+import { isNotFoundError } from "@api/errors";
 import { queryKeys } from "@api/queryKeys";
 import type { Schemas } from "@api/types";
 import { useApiClient } from "@hooks/useApiClient";
@@ -29,18 +30,27 @@ function removePrices(product: Product): Product {
   };
 }
 
-/** A product cached for another region is returned without its prices, and is refetched. */
+/**
+ * `data` is null when the server has no product with this GTIN. A product cached for another region
+ * is returned without its prices, and is refetched.
+ */
 export function useProduct(gtin: string) {
   const api = useApiClient();
   const { regionId } = useRegion();
   const query = useQuery({
     queryKey: productKeys.detail(gtin),
     queryFn: ({ signal }) =>
-      api.get("/products/{gtin}", {
-        params: { path: { gtin }, query: { region: regionId } },
-        signal,
-      }),
-    select: (product) => (isFromOtherRegion(product, regionId) ? removePrices(product) : product),
+      api
+        .get("/products/{gtin}", {
+          params: { path: { gtin }, query: { region: regionId } },
+          signal,
+        })
+        .catch((error: unknown) => {
+          if (isNotFoundError(error)) return null;
+          throw error;
+        }),
+    select: (product) =>
+      product && isFromOtherRegion(product, regionId) ? removePrices(product) : product,
   });
 
   const { data, refetch } = query;

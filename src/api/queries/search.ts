@@ -6,6 +6,8 @@ import { useApiClient } from "@hooks/useApiClient";
 import { useDebouncedValue } from "@hooks/useDebouncedValue";
 import { useRegion } from "@hooks/useRegion";
 
+export const MAX_SEARCH_LENGTH = 200;
+
 const DEBOUNCE_DELAY_MS = 150;
 
 /**
@@ -17,6 +19,7 @@ export function useProductSearch(text: string, category?: ProductCategory) {
   const { regionId } = useRegion();
   const typedText = text.trim();
   const debouncedText = useDebouncedValue(typedText, DEBOUNCE_DELAY_MS);
+  // Clearing the field takes effect at once.
   const searchText = typedText === "" ? "" : debouncedText;
   const isActive = searchText !== "" || category !== undefined;
 

@@ -1,49 +1,95 @@
+import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { ProductSummary } from "@api/queries/products";
 import { Touchable } from "@components/buttons/Touchable";
 import { Badge } from "@components/feedback/Badge";
 import { AppText } from "@components/typography/AppText";
+import type { Category } from "@constants/categories";
 import { spacing } from "@constants/theme";
+import { useLayoutSize } from "@hooks/useLayoutSize";
 import { useMoney } from "@hooks/useMoney";
-import { formatCount, joinDetails } from "@utils/text";
+import { formatCount } from "@utils/text";
 
 import { ProductImage } from "./ProductImage";
 import { RatingLabel } from "./RatingLabel";
 
-export const PRODUCT_ROW_IMAGE_SIZE = 64;
+type ProductRowProps = { product: ProductSummary; onPress: () => void };
 
-type ProductRowProps = {
-  product: ProductSummary;
-  onPress: () => void;
-  /** Follows the brand, such as the day on which the product was viewed. */
-  detail?: string;
-};
-
-export function ProductRow({ product, onPress, detail }: ProductRowProps) {
+export function ProductRow({ product, onPress }: ProductRowProps) {
   const { formatMoney } = useMoney();
-  const { name, brand, ratingAvg, ratingCount, avgPrice, blacklisted } = product;
-  const price = avgPrice === null ? null : formatMoney(avgPrice);
-  const subtitle = joinDetails(brand, detail);
+  const { ratingAvg, ratingCount, avgPrice } = product;
+  const price = avgPrice !== null && formatMoney(avgPrice);
   const rating =
     ratingAvg !== null && `rated ${ratingAvg.toFixed(1)} in ${formatCount(ratingCount, "review")}`;
 
   return (
+    <RowLayout
+      title={product.name}
+      subtitle={product.brand}
+      imageUrl={product.thumbnailUrl}
+      category={product.category}
+      isBlacklisted={product.blacklisted}
+      spokenDetails={[rating, price]}
+      onPress={onPress}
+    >
+      <View style={[styles.line, styles.figures]}>
+        {ratingAvg === null ? (
+          <AppText variant="small" color="muted">
+            No reviews
+          </AppText>
+        ) : (
+          <RatingLabel rating={ratingAvg} count={ratingCount} />
+        )}
+        {price && <AppText weight="semibold">{price}</AppText>}
+      </View>
+    </RowLayout>
+  );
+}
+
+type GtinRowProps = { gtin: string; status: string; isBlacklisted?: boolean; onPress: () => void };
+
+/** Stands in for a `ProductRow` when only the code is known. */
+export function GtinRow({ gtin, status, ...props }: GtinRowProps) {
+  return <RowLayout {...props} title={gtin} subtitle={status} />;
+}
+
+type RowLayoutProps = PropsWithChildren<{
+  title: string;
+  subtitle: string;
+  imageUrl?: string | null;
+  category?: Category;
+  isBlacklisted?: boolean;
+  /** What `children` show, for the accessible name. */
+  spokenDetails?: (string | false)[];
+  onPress: () => void;
+}>;
+
+function RowLayout(props: RowLayoutProps) {
+  const {
+    title,
+    subtitle,
+    imageUrl,
+    category,
+    isBlacklisted,
+    spokenDetails = [],
+    onPress,
+    children,
+  } = props;
+  const { isLargeText } = useLayoutSize();
+
+  return (
     <Touchable
-      label={[name, subtitle, blacklisted && "Blacklisted", rating, price]
+      label={[title, subtitle, isBlacklisted && "Blacklisted", ...spokenDetails]
         .filter(Boolean)
         .join(", ")}
       onPress={() => onPress()}
       style={styles.row}
     >
-      <ProductImage
-        url={product.thumbnailUrl}
-        category={product.category}
-        size={PRODUCT_ROW_IMAGE_SIZE}
-      />
+      <ProductImage url={imageUrl} category={category} size={isLargeText ? 48 : 64} />
       <View style={styles.texts}>
-        <AppText weight="semibold" numberOfLines={3} style={styles.name}>
-          {name}
+        <AppText weight="semibold" numberOfLines={3} style={styles.title}>
+          {title}
         </AppText>
         <View style={styles.line}>
           {subtitle !== "" && (
@@ -51,18 +97,9 @@ export function ProductRow({ product, onPress, detail }: ProductRowProps) {
               {subtitle}
             </AppText>
           )}
-          {blacklisted && <Badge label="Blacklisted" tone="danger" />}
+          {isBlacklisted && <Badge label="Blacklisted" tone="danger" />}
         </View>
-        <View style={[styles.line, styles.figures]}>
-          {ratingAvg === null ? (
-            <AppText variant="small" color="muted">
-              No reviews
-            </AppText>
-          ) : (
-            <RatingLabel rating={ratingAvg} count={ratingCount} />
-          )}
-          {price !== null && <AppText weight="semibold">{price}</AppText>}
-        </View>
+        {children}
       </View>
     </Touchable>
   );
@@ -77,7 +114,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { flex: 1 },
-  name: { lineHeight: 22 },
+  title: { lineHeight: 22 },
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
   subtitle: { flexShrink: 1 },
   figures: { justifyContent: "space-between" },

@@ -21,6 +21,7 @@ export function RegionSheet({ isOpen, onClose }: RegionSheetProps) {
     <Sheet isOpen={isOpen} title="Your region" onClose={onClose}>
       <QueryView
         query={configQuery}
+        isCompact
         skeleton={
           <Skeleton label="Loading regions">
             <SkeletonRows count={3} leading="none" />

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
-import { isNotFoundError } from "@api/errors";
 import { useProduct } from "@api/queries/products";
 import { Touchable } from "@components/buttons/Touchable";
 import { Card } from "@components/layout/Card";
@@ -24,13 +23,11 @@ export function LastViewedCard() {
 function ProductShortcut({ gtin }: { gtin: string }) {
   const navigation = useNavigation();
   const { formatMoney } = useMoney();
-  const query = useProduct(gtin);
-  const isNotFound = isNotFoundError(query.error);
-  const product = isNotFound ? undefined : query.data;
+  const product = useProduct(gtin).data;
   const title = product?.name ?? gtin;
   const subtitle = joinDetails(
     "Last viewed",
-    isNotFound && "Not found",
+    product === null && "Not found",
     product?.blacklisted
       ? "Blacklisted"
       : product?.avgPrice != null && formatMoney(product.avgPrice),

@@ -1,0 +1,65 @@
+import { useNavigation, useScrollToTop } from "@react-navigation/native";
+import { useEffect, useRef, type ReactElement } from "react";
+import { FlatList, Keyboard } from "react-native";
+
+import type { useProductSearch } from "@api/queries/search";
+import { NextPageFooter } from "@components/feedback/NextPageFooter";
+import { Skeleton, SkeletonRows } from "@components/feedback/Skeleton";
+import { CardGroupItem } from "@components/layout/CardGroup";
+import { screenStyles } from "@components/layout/ScreenFrame";
+import { ProductRow } from "@components/products/ProductRow";
+import { QueryErrorState } from "@components/queries/QueryErrorState";
+
+type SearchResultsProps = {
+  search: ReturnType<typeof useProductSearch>;
+  /** Shown when the search has finished without a match. */
+  emptyState: ReactElement;
+};
+
+export function SearchResults({ search, emptyState }: SearchResultsProps) {
+  const { query, loadMore } = search;
+  const navigation = useNavigation();
+  const listRef = useRef<FlatList>(null);
+  const products = query.data ?? [];
+  const firstGtin = products[0]?.id;
+  useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [search.searchText, firstGtin]);
+
+  function openProduct(gtin: string) {
+    Keyboard.dismiss();
+    navigation.navigate("Product", { gtin });
+  }
+
+  function renderEmptyContent() {
+    if (query.isLoadingError) return <QueryErrorState query={query} />;
+    if (query.data && !query.isPlaceholderData) return emptyState;
+    return (
+      <Skeleton label="Searching">
+        <SkeletonRows count={6} leading="thumbnail" />
+      </Skeleton>
+    );
+  }
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={products}
+      keyExtractor={(product) => product.id}
+      renderItem={({ item, index }) => (
+        <CardGroupItem index={index} count={products.length}>
+          <ProductRow product={item} onPress={() => openProduct(item.id)} />
+        </CardGroupItem>
+      )}
+      ListEmptyComponent={renderEmptyContent()}
+      ListFooterComponent={<NextPageFooter query={query} />}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={screenStyles.content}
+    />
+  );
+}
