@@ -10,7 +10,11 @@ import type { RootStackParamList } from "./routes";
 
 const parseProductParams = { gtin: (gtin: string) => normalizeGtin(gtin) ?? gtin };
 
-export const linking = {
+/** Drops the query string, which would become screen params that nothing has validated. */
+const parseLinkPath: typeof getStateFromPath = (path, config) =>
+  getStateFromPath(path.replace(/\?.*/, ""), config);
+
+export const linking: LinkingOptions<RootStackParamList> = {
   prefixes: ["tillfinch://"],
   config: {
     // A link that starts the app still has the tabs to go back to.
@@ -35,12 +39,11 @@ export const linking = {
       SignIn: "sign-in",
     },
   },
-  // A query string would become screen params that nothing has validated.
-  getStateFromPath: (path, config) => getStateFromPath(path.replace(/\?.*/, ""), config),
-} satisfies LinkingOptions<RootStackParamList>;
+  getStateFromPath: parseLinkPath,
+};
 
 /** Returns the action that opens `path`, or undefined if no screen has that path. */
 export function findLinkAction(path: string) {
-  const state = linking.getStateFromPath(path, linking.config);
+  const state = parseLinkPath(path, linking.config);
   return state && getActionFromState(state, linking.config);
 }

@@ -8,6 +8,8 @@ import { type KeyValueStorage, listKeys, removeKeys } from "./keyValueStorage";
 export const MAX_CACHED_PRODUCTS = 500;
 
 const GUEST_PREFIX = "cache:guest:";
+/** Holds the server's configuration, which is the same for every account. */
+const SHARED_PREFIX = "cache:shared:";
 const PRODUCT_ORDER_KEY = "productOrder";
 /** Matches the persister's key for a product query, which embeds the query key as JSON. */
 const PRODUCT_KEY_PATTERN = new RegExp(`\\["${queryKeys.products[0]}","(\\d+)"`);
@@ -30,7 +32,7 @@ export class CacheStorage {
   }
 
   async getItem(key: string): Promise<string | null> {
-    const value = await this.storage.getItem(this.keyPrefix + key);
+    const value = await this.storage.getItem(this.getStorageKey(key));
     // What a guest viewed is public, and stays readable offline after signing in.
     return value === null && findGtin(key) ? this.storage.getItem(GUEST_PREFIX + key) : value;
   }
@@ -38,11 +40,11 @@ export class CacheStorage {
   async setItem(key: string, value: string): Promise<void> {
     const gtin = findGtin(key);
     if (gtin) await this.markProductUsed(gtin);
-    if (!this.isClosed) await this.storage.setItem(this.keyPrefix + key, value);
+    if (!this.isClosed) await this.storage.setItem(this.getStorageKey(key), value);
   }
 
   async removeItem(key: string): Promise<void> {
-    await this.storage.removeItem(this.keyPrefix + key);
+    await this.storage.removeItem(this.getStorageKey(key));
     if (findGtin(key)) await this.storage.removeItem(GUEST_PREFIX + key);
   }
 
@@ -52,8 +54,12 @@ export class CacheStorage {
   }
 
   async clear(): Promise<void> {
-    this.productOrder = undefined;
     await removeKeys(this.storage, this.keyPrefix);
+  }
+
+  private getStorageKey(key: string): string {
+    const isShared = key.endsWith(JSON.stringify(queryKeys.config));
+    return (isShared ? SHARED_PREFIX : this.keyPrefix) + key;
   }
 
   private async markProductUsed(gtin: string): Promise<void> {

@@ -86,7 +86,7 @@ export class PersistentQueryCache {
           persister: (queryFn, context, query) =>
             this.persister.persisterFn(queryFn, context, query),
         },
-        mutations: { networkMode: "always" },
+        mutations: { networkMode: "always", gcTime: 0 },
       },
     });
     // The persister saves fetched data only; `setQueryData` is saved here.

@@ -7,13 +7,14 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area
 import { Touchable } from "@components/buttons/Touchable";
 import { Icon, type IconName } from "@components/media/Icon";
 import { AppText } from "@components/typography/AppText";
-import { BAR_MAX_FONT_SCALE, sizes, spacing, type Tone, tones } from "@constants/theme";
+import { sizes, spacing, type Tone, tones } from "@constants/theme";
 import { createThemedStyles, useTheme } from "@contexts/ThemeContext";
 import { useIsOnline } from "@hooks/useIsOnline";
 import { useWriteCounts } from "@hooks/useQueuedWrites";
 import { formatCount, joinDetails } from "@utils/text";
 
 const BANNER_HEIGHT = 32;
+const MAX_FONT_SCALE = 1.3;
 
 type BannerContent = { text: string; icon: IconName; tone: Tone; hasWrites: boolean };
 
@@ -66,7 +67,7 @@ function Banner({ text, icon, tone, hasWrites }: BannerContent) {
         variant="small"
         weight="medium"
         color={foreground}
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.text}
       >
         {text}

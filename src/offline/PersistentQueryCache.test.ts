@@ -1,0 +1,151 @@
+import { type QueryKey, QueryObserver } from "@tanstack/react-query";
+
+import { ApiError } from "@api/errors";
+import { queryKeys } from "@api/queryKeys";
+
+import { createKeyValueStorage } from "../../test/fakes/keyValueStorage";
+import { MAX_CACHED_PRODUCTS } from "./CacheStorage";
+import { PersistentQueryCache } from "./PersistentQueryCache";
+
+const CARDS_KEY = queryKeys.account("cards");
+const PRODUCT_KEY = queryKeys.product("4600000000015");
+const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+
+let rows: Map<string, string>;
+
+function openCache(accountId: string | null) {
+  const cache = new PersistentQueryCache(createKeyValueStorage(rows), () => {});
+  cache.switchAccount(accountId);
+  return cache;
+}
+
+/** Observes `queryKey` as a screen would, until everything has settled, and returns its data. */
+async function viewQuery(cache: PersistentQueryCache, queryKey: QueryKey, response: object) {
+  const queryFn = async () => {
+    if (response instanceof Error) throw response;
+    return response;
+  };
+  const observer = new QueryObserver(cache.client, { queryKey, queryFn });
+  const unsubscribe = observer.subscribe(() => {});
+  await jest.advanceTimersByTimeAsync(1000);
+  unsubscribe();
+  return observer.getCurrentResult().data;
+}
+
+const viewOfflineAfterRestart = (accountId: string | null, queryKey: QueryKey) =>
+  viewQuery(openCache(accountId), queryKey, new ApiError("network"));
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  rows = new Map();
+});
+afterEach(() => jest.useRealTimers());
+
+it("serves stored data offline after a restart, however old it is", async () => {
+  await viewQuery(openCache("anna"), CARDS_KEY, { count: 1 });
+
+  jest.setSystemTime(Date.now() + YEAR_MS);
+
+  expect(await viewOfflineAfterRestart("anna", CARDS_KEY)).toEqual({ count: 1 });
+});
+
+it("refreshes restored data", async () => {
+  await viewQuery(openCache("anna"), CARDS_KEY, { count: 1 });
+
+  expect(await viewQuery(openCache("anna"), CARDS_KEY, { count: 2 })).toEqual({ count: 2 });
+});
+
+it("stores data that is set by hand", async () => {
+  openCache("anna").client.setQueryData(CARDS_KEY, { count: 1 });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(await viewOfflineAfterRestart("anna", CARDS_KEY)).toEqual({ count: 1 });
+});
+
+it.each([queryKeys.search, queryKeys.moderation])("does not store %s queries", async (rootKey) => {
+  await viewQuery(openCache("anna"), [rootKey, "milk"], { items: [] });
+
+  expect(rows.size).toBe(0);
+});
+
+it("forgets a record that the server no longer has", async () => {
+  const body = { error: { code: "product_not_found", message: "Not found" } };
+  await viewQuery(openCache(null), PRODUCT_KEY, { name: "Kefir" });
+
+  await viewQuery(openCache("anna"), PRODUCT_KEY, new ApiError("http", { status: 404, body }));
+
+  expect(await viewOfflineAfterRestart("anna", PRODUCT_KEY)).toBeUndefined();
+});
+
+it.each(["", "{", "null", "[]", '{"state":{"data":7}}'])(
+  "fetches past the corrupt row %j",
+  async (text) => {
+    await viewQuery(openCache("anna"), PRODUCT_KEY, { name: "Old" });
+    rows.forEach((_value, key) => rows.set(key, text));
+
+    expect(await viewQuery(openCache("anna"), PRODUCT_KEY, { name: "New" })).toEqual({
+      name: "New",
+    });
+  },
+);
+
+describe("accounts", () => {
+  it.each(["boris", null])("shows nothing of a member's to %s", async (otherAccountId) => {
+    const cache = openCache("anna");
+    await viewQuery(cache, PRODUCT_KEY, { ownReview: "Tasty" });
+
+    cache.switchAccount(otherAccountId);
+
+    expect(await viewQuery(cache, PRODUCT_KEY, new ApiError("network"))).toBeUndefined();
+  });
+
+  it("drops a response that arrives after the account has changed", async () => {
+    const cache = openCache("anna");
+    const queryFn = () => new Promise((resolve) => setTimeout(resolve, 500, { owner: "anna" }));
+    new QueryObserver(cache.client, { queryKey: CARDS_KEY, queryFn }).subscribe(() => {});
+    await jest.advanceTimersByTimeAsync(100);
+
+    cache.switchAccount("boris");
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(cache.client.getQueryData(CARDS_KEY)).toBeUndefined();
+    expect(rows.size).toBe(0);
+  });
+
+  it.each([[PRODUCT_KEY], [queryKeys.config]])(
+    "keeps a guest's %j readable after sign-in",
+    async (queryKey) => {
+      await viewQuery(openCache(null), queryKey, { isPublic: true });
+
+      expect(await viewOfflineAfterRestart("anna", queryKey)).toEqual({ isPublic: true });
+    },
+  );
+});
+
+describe("eviction", () => {
+  const getProductKey = (index: number) => queryKeys.product(String(4600000000000 + index));
+
+  async function viewProducts(cache: PersistentQueryCache, firstIndex: number, lastIndex: number) {
+    for (let index = firstIndex; index <= lastIndex; index++) {
+      await viewQuery(cache, getProductKey(index), { index });
+    }
+  }
+
+  it("evicts every row of the least recently viewed product past the limit, and nothing else", async () => {
+    const cache = openCache("anna");
+    const reviewsKey = [...getProductKey(2), "reviews"];
+    await viewQuery(cache, CARDS_KEY, { count: 1 });
+    await viewQuery(cache, reviewsKey, { items: [] });
+    await viewProducts(cache, 1, MAX_CACHED_PRODUCTS);
+
+    const restartedCache = openCache("anna");
+    await viewProducts(restartedCache, 1, 1);
+    await viewProducts(restartedCache, MAX_CACHED_PRODUCTS + 1, MAX_CACHED_PRODUCTS + 1);
+
+    expect(await viewOfflineAfterRestart("anna", getProductKey(2))).toBeUndefined();
+    expect(await viewOfflineAfterRestart("anna", reviewsKey)).toBeUndefined();
+    expect(await viewOfflineAfterRestart("anna", getProductKey(1))).toEqual({ index: 1 });
+    expect(await viewOfflineAfterRestart("anna", getProductKey(3))).toEqual({ index: 3 });
+    expect(await viewOfflineAfterRestart("anna", CARDS_KEY)).toEqual({ count: 1 });
+  });
+});
