@@ -1,10 +1,12 @@
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 
 import { queryKeys } from "@api/queryKeys";
+import { loadNextPage } from "@components/queries/NextPageFooter";
 import type { ProductCategory } from "@constants/categories";
 import { useApiClient } from "@hooks/useApiClient";
 import { useDebouncedValue } from "@hooks/useDebouncedValue";
 import { useRegion } from "@hooks/useRegion";
+import { removeDuplicates } from "@utils/removeDuplicates";
 
 export const MAX_SEARCH_LENGTH = 200;
 
@@ -32,15 +34,10 @@ export function useProductSearch(text: string, category?: ProductCategory) {
       }),
     initialPageParam: 1,
     getNextPageParam: (lastPage) => lastPage.nextPage,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: ({ pages }) => removeDuplicates(pages.flatMap((page) => page.items)),
     placeholderData: keepPreviousData,
     enabled: isActive,
   });
 
-  function loadMore() {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError)
-      void query.fetchNextPage();
-  }
-
-  return { query, searchText, isActive, loadMore };
+  return { query, searchText, isActive, loadMore: () => loadNextPage(query) };
 }

@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactElement } from "react";
 import { FlatList, Keyboard } from "react-native";
 
 import type { useProductSearch } from "@api/queries/search";
-import { NextPageFooter } from "@components/feedback/NextPageFooter";
+import { NextPageFooter } from "@components/queries/NextPageFooter";
 import { Skeleton, SkeletonRows } from "@components/feedback/Skeleton";
 import { CardGroupItem } from "@components/layout/CardGroup";
 import { screenStyles } from "@components/layout/ScreenFrame";
