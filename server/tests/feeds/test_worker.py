@@ -3,9 +3,9 @@
 import pytest
 from sqlalchemy import func, select, text
 
+from dev.processes import build_environment, kill_process_group, run_celery, run_redis, wait_until
 from tests.feeds.documents import build_offer, build_yml
 from tests.prices.factories import StoreFactory
-from tests.processes import build_environment, kill_process_group, run_celery, run_redis, wait_until
 from tillfinch.database import db
 from tillfinch.feeds.models import FeedFormat, FeedRun
 from tillfinch.feeds.service import save_feed

@@ -1,0 +1,42 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { queryKeys } from "@api/queryKeys";
+import type { Schemas } from "@api/types";
+import { submitPrice } from "@api/writes/prices";
+import { useApiClient } from "@hooks/useApiClient";
+import { usePendingWrites, type PendingWrite } from "@hooks/usePendingWrites";
+import { useRegion } from "@hooks/useRegion";
+
+export type StorePrice = Schemas["StorePrice"];
+export type PriceWrite = PendingWrite<typeof submitPrice>;
+
+const priceKeys = {
+  comparison: (gtin: string, regionId: string | undefined) =>
+    [...queryKeys.product(gtin), "prices", regionId] as const,
+};
+
+/** `priceWrites` are the member's prices for this product and region that `query` lacks so far. */
+export function usePriceComparison(gtin: string) {
+  const api = useApiClient();
+  const { regionId } = useRegion();
+  const query = useQuery({
+    queryKey: priceKeys.comparison(gtin, regionId),
+    queryFn: ({ signal }) =>
+      api.get("/products/{gtin}/prices", {
+        params: { path: { gtin }, query: { region: regionId } },
+        signal,
+      }),
+  });
+
+  const writes = usePendingWrites([submitPrice], query).filter(
+    ({ payload }) => payload.productId === gtin && payload.region === regionId,
+  );
+  const latestWrites = new Map(
+    writes.map((write) => [submitPrice.getRecordKeys(write.payload).join(), write]),
+  );
+  const priceWrites = [...latestWrites.values()].filter(
+    ({ payload }) => !query.data?.items.some(({ id }) => id === payload.id),
+  );
+
+  return { query, priceWrites };
+}

@@ -1,0 +1,21 @@
+import { z } from "zod";
+
+import { parseAmountMinor } from "@utils/money";
+
+const MAX_AMOUNT_MINOR = 99_999_999_999;
+
+export const priceFormSchema = z.object({
+  amount: z
+    .string()
+    .trim()
+    .min(1, "Enter the price.")
+    .transform(parseAmountMinor)
+    .pipe(
+      z
+        .number("Enter a price like 89.90.")
+        .positive("The price must be more than zero.")
+        .max(MAX_AMOUNT_MINOR, "That price is too high."),
+    ),
+  storeName: z.string().min(1, "Choose or type the store."),
+  observedAt: z.iso.date(),
+});

@@ -1,0 +1,44 @@
+import { Notice } from "@components/feedback/Notice";
+import { useDevice } from "@device/DeviceContext";
+
+import type { PhoneLocation } from "../hooks/usePhoneLocation";
+
+/** Says why distances are missing and offers the fix. Renders nothing while they are shown. */
+export function DistancePrompt({ location }: { location: PhoneLocation }) {
+  const { systemSettings } = useDevice();
+
+  if (location.permission === "undetermined") {
+    return (
+      <Notice
+        tone="neutral"
+        icon="navigation-variant-outline"
+        title="Show distances"
+        message="Your location stays on this phone."
+        onPress={location.requestPermission}
+      />
+    );
+  }
+  if (location.permission === "denied") {
+    return (
+      <Notice
+        tone="neutral"
+        icon="map-marker-off-outline"
+        title="Distances are hidden"
+        message="Allow location in Settings to see them."
+        onPress={systemSettings.open}
+      />
+    );
+  }
+  if (location.hasNoFix) {
+    return (
+      <Notice
+        tone="neutral"
+        icon="crosshairs-question"
+        title={location.isLocating ? "Finding your location…" : "Couldn’t find your location"}
+        message="Check that location is on, then tap to try again."
+        onPress={location.locate}
+      />
+    );
+  }
+  return null;
+}
