@@ -24,7 +24,6 @@ export type WriteQueueOptions = {
   onOutcome: (outcome: WriteOutcome) => void;
   /** Receives errors that are not the server's, such as a failure of the storage. */
   onError: (error: unknown) => void;
-  getRetryDelay?: (failureCount: number) => number;
 };
 
 /**
@@ -149,8 +148,7 @@ export class WriteQueue {
   private scheduleRetry(): void {
     if (this.isStopped) return;
     this.failureCount += 1;
-    const getRetryDelay = this.options.getRetryDelay ?? getBackoffDelay;
-    this.retryTimer = setTimeout(() => this.flush(), getRetryDelay(this.failureCount));
+    this.retryTimer = setTimeout(() => this.flush(), getBackoffDelay(this.failureCount));
   }
 
   /** Returns whether the queue can go on to the next write at once. */

@@ -26,5 +26,12 @@ export function useProfile() {
           : { ...current, region: write.payload.region },
       query.data,
     );
-  return { query, profile };
+  const hasPendingWrite = (type: string) =>
+    writes.some((write) => write.type === type && write.isPending);
+  return {
+    query,
+    profile,
+    isNamePending: hasPendingWrite(saveDisplayName.type),
+    isRegionPending: hasPendingWrite(saveHomeRegion.type),
+  };
 }

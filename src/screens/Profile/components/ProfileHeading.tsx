@@ -1,0 +1,56 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { Schemas } from "@api/types";
+import { IconButton } from "@components/buttons/IconButton";
+import { Badge, PendingBadge } from "@components/feedback/Badge";
+import { Avatar } from "@components/media/Avatar";
+import { AppText } from "@components/typography/AppText";
+import { spacing } from "@constants/theme";
+
+import { DisplayNameSheet } from "./DisplayNameSheet";
+
+export const AVATAR_SIZE = 72;
+
+type ProfileHeadingProps = { profile: Schemas["Profile"]; isNamePending: boolean };
+
+export function ProfileHeading({ profile, isNamePending }: ProfileHeadingProps) {
+  const [isEditing, setIsEditing] = useState(false);
+  const displayName = profile.displayName ?? "";
+
+  return (
+    <View style={styles.heading}>
+      <Avatar name={displayName} size={AVATAR_SIZE} />
+      <View style={styles.texts}>
+        <View style={styles.nameLine}>
+          <AppText variant="title" role="heading" style={styles.name}>
+            {displayName}
+          </AppText>
+          {profile.isExpert && <Badge label="Expert" icon="check-decagram" />}
+          {isNamePending && <PendingBadge />}
+        </View>
+        <AppText variant="small" color="muted" numberOfLines={1} ellipsizeMode="middle">
+          {profile.email}
+        </AppText>
+      </View>
+      <IconButton
+        icon="pencil-outline"
+        label="Edit display name"
+        color="muted"
+        onPress={() => setIsEditing(true)}
+      />
+      <DisplayNameSheet
+        isOpen={isEditing}
+        displayName={displayName}
+        onClose={() => setIsEditing(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: "row", alignItems: "center" },
+  texts: { flex: 1, marginLeft: spacing.lg },
+  nameLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,43 @@
+import { useState } from "react";
+
+import type { Schemas } from "@api/types";
+
+import { CodeStep } from "./components/CodeStep";
+import { EmailStep } from "./components/EmailStep";
+import { NameStep } from "./components/NameStep";
+import { useCompleteSignIn } from "./hooks/useCompleteSignIn";
+
+type Step =
+  | { name: "email" | "code"; email: string }
+  | { name: "displayName"; verification: Schemas["SignIn"] };
+
+export function SignInScreen() {
+  const [step, setStep] = useState<Step>({ name: "email", email: "" });
+  const completeSignIn = useCompleteSignIn();
+
+  async function handleVerified(verification: Schemas["SignIn"]) {
+    // The session starts only once the account has a name, so no screen meets a nameless member.
+    if (verification.user.displayName === null) setStep({ name: "displayName", verification });
+    else await completeSignIn(verification);
+  }
+
+  switch (step.name) {
+    case "email":
+      return (
+        <EmailStep
+          initialEmail={step.email}
+          onCodeSent={(email) => setStep({ name: "code", email })}
+        />
+      );
+    case "code":
+      return (
+        <CodeStep
+          email={step.email}
+          onVerified={handleVerified}
+          onChangeEmail={() => setStep({ name: "email", email: step.email })}
+        />
+      );
+    case "displayName":
+      return <NameStep verification={step.verification} onSaved={completeSignIn} />;
+  }
+}

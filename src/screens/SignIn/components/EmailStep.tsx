@@ -1,0 +1,67 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+import { z } from "zod";
+
+import { getErrorMessage } from "@api/errors";
+import { Button } from "@components/buttons/Button";
+import { FormTextField } from "@components/forms/FormTextField";
+import { ScreenFrame } from "@components/layout/ScreenFrame";
+import { useApiClient } from "@hooks/useApiClient";
+
+import { StepIntro } from "./StepIntro";
+
+// Catches slips only. The server decides what is valid, including addresses at Cyrillic domains.
+const emailSchema = z.object({
+  email: z
+    .string()
+    .trim()
+    .toLowerCase()
+    .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, "Enter an email address, like name@example.com."),
+});
+
+type EmailStepProps = { initialEmail: string; onCodeSent: (email: string) => void };
+
+export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
+  const api = useApiClient();
+  const { control, formState, handleSubmit, setError } = useForm({
+    resolver: zodResolver(emailSchema),
+    defaultValues: { email: initialEmail },
+  });
+  const { isSubmitting } = formState;
+
+  const requestCode = handleSubmit(async ({ email }) => {
+    try {
+      await api.post("/auth/code", { body: { email } });
+      onCodeSent(email);
+    } catch (error) {
+      setError("email", { message: getErrorMessage(error) });
+    }
+  });
+
+  return (
+    <ScreenFrame
+      title="Sign in"
+      backButton="close"
+      isScrollable
+      bottomBar={<Button label="Send code" isLoading={isSubmitting} onPress={requestCode} />}
+    >
+      <StepIntro icon="email-outline" title="What's your email?">
+        We’ll send you a code to sign in or create your account. No password needed.
+      </StepIntro>
+      <FormTextField
+        control={control}
+        name="email"
+        label="Email"
+        placeholder="name@example.com"
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        autoFocus
+        inputMode="email"
+        returnKeyType="send"
+        submitBehavior="submit"
+        onSubmitEditing={isSubmitting ? undefined : () => requestCode()}
+      />
+    </ScreenFrame>
+  );
+}

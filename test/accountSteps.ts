@@ -1,0 +1,31 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+import { SAMPLE_SIGN_IN_CODE } from "../dev/api/account";
+
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole("button", { name }));
+}
+
+export async function requestCode(email: string) {
+  await userEvent.paste(await screen.findByLabelText("Email"), email);
+  await pressButton("Send code");
+}
+
+export async function enterCode(code = SAMPLE_SIGN_IN_CODE) {
+  await userEvent.paste(await screen.findByLabelText("Code"), code);
+}
+
+/** Signs in from any screen that shows a Sign in button. */
+export async function signInAs(email: string) {
+  const [signInButton] = await screen.findAllByRole("button", { name: "Sign in" });
+  await userEvent.press(signInButton!);
+  await requestCode(email);
+  await enterCode();
+}
+
+/** Queues a write from Profile. */
+export async function renameAccount(displayName: string) {
+  await pressButton("Edit display name");
+  await userEvent.paste(await screen.findByLabelText("Display name"), displayName);
+  await pressButton("Save name");
+}
