@@ -64,7 +64,7 @@ def build_items(targets: Collection[Target]) -> dict[str, ModerationItem]:
 def _get_author_names(targets: Collection[Target]) -> dict[UUID | None, str | None]:
     author_ids = {get_author_id(target) for target in targets}
     statement = select(User.id, User.display_name).where(User.id.in_(author_ids))
-    return {user_id: display_name for user_id, display_name in db.session.execute(statement)}
+    return {author.id: author.display_name for author in db.session.execute(statement)}
 
 
 def _count_reports(targets: Collection[Target]) -> defaultdict[str, list[ReportCount]]:

@@ -63,7 +63,7 @@ def _mark_viewer_reactions(items: Sequence[ReviewDetail], viewer: User) -> None:
 
 def _get_star_counts(gtin: str) -> list[int]:
     statement = select(StarCount.stars, StarCount.review_count).filter_by(product_id=gtin)
-    counts = {stars: review_count for stars, review_count in db.session.execute(statement)}
+    counts = {row.stars: row.review_count for row in db.session.execute(statement)}
     return [counts.get(stars, 0) for stars in range(1, 6)]
 
 

@@ -1,18 +1,20 @@
-import { useState, type ReactElement } from "react";
+import type { UseInfiniteQueryResult } from "@tanstack/react-query";
+import type { ReactElement } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
+import { loadNextPage } from "@api/queries/loadNextPage";
+import { NextPageFooter } from "@components/feedback/NextPageFooter";
 import { Skeleton, SkeletonRows } from "@components/feedback/Skeleton";
 import { screenStyles } from "@components/layout/ScreenFrame";
 import { spacing } from "@constants/theme";
+import { usePullToRefresh } from "@hooks/usePullToRefresh";
 
-import { loadNextPage, NextPageFooter, type PagedQuery } from "./NextPageFooter";
-import type { RetryableQuery } from "./QueryErrorState";
 import { QueryView } from "./QueryView";
 
 const SKELETON_CARD_COUNT = 4;
 
 type PagedCardListProps<Item> = {
-  query: PagedQuery & RetryableQuery & { data: unknown; isError: boolean };
+  query: UseInfiniteQueryResult;
   items: Item[];
   /** The accessible name of the skeleton. */
   loadingLabel: string;
@@ -24,13 +26,7 @@ type PagedCardListProps<Item> = {
 /** A screen's list of cards, with paging, pull to refresh and its loading and error states. */
 export function PagedCardList<Item>(props: PagedCardListProps<Item>) {
   const { query, items, loadingLabel, emptyState, getKey, renderCard } = props;
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshList() {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
+  const pullToRefresh = usePullToRefresh(query.refetch);
 
   const skeleton = (
     <Skeleton label={loadingLabel}>
@@ -55,8 +51,7 @@ export function PagedCardList<Item>(props: PagedCardListProps<Item>) {
       renderItem={({ item }) => renderCard(item)}
       ListFooterComponent={listState}
       onEndReached={() => loadNextPage(query)}
-      refreshing={isRefreshing}
-      onRefresh={refreshList}
+      {...pullToRefresh}
       contentContainerStyle={[screenStyles.content, styles.cards]}
     />
   );

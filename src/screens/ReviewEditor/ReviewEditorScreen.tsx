@@ -7,23 +7,19 @@ import { saveReview } from "@api/writes/reviews";
 import { Button } from "@components/buttons/Button";
 import { IconButton } from "@components/buttons/IconButton";
 import { Notice } from "@components/feedback/Notice";
-import { Skeleton, SkeletonBlock } from "@components/feedback/Skeleton";
 import { useToast } from "@components/feedback/ToastProvider";
 import { ScreenFrame } from "@components/layout/ScreenFrame";
 import { ProductHeading } from "@components/products/ProductHeading";
-import { QueryErrorState } from "@components/queries/QueryErrorState";
 import { DeleteReviewSheet } from "@components/reviews/DeleteReviewSheet";
-import { radii } from "@constants/theme";
 import { useUnsavedChangesGuard } from "@hooks/useUnsavedChangesGuard";
 import { useWriteQueue } from "@hooks/useWriteQueue";
 import type { RootScreenProps } from "@navigation/routes";
 
+import { EditorPlaceholder } from "./components/EditorPlaceholder";
 import { ModerationNotice } from "./components/ModerationNotice";
 import { ReviewFields } from "./components/ReviewFields";
 import { useEditedReview } from "./hooks/useEditedReview";
 import { reviewFormSchema, type ReviewFormValues } from "./reviewFormSchema";
-
-const SKELETON_HEIGHTS = [56, 104, 168, 56];
 
 export function ReviewEditorScreen({ navigation, route }: RootScreenProps<"ReviewEditor">) {
   const { productQuery, product, review, isLoading, isUnconfirmed } = useEditedReview(
@@ -49,15 +45,7 @@ export function ReviewEditorScreen({ navigation, route }: RootScreenProps<"Revie
   if (!product || isLoading) {
     return (
       <ScreenFrame title={title} isScrollable>
-        {productQuery.isLoadingError ? (
-          <QueryErrorState query={productQuery} />
-        ) : (
-          <Skeleton label="Loading your review">
-            {SKELETON_HEIGHTS.map((height, index) => (
-              <SkeletonBlock key={index} height={height} radius={radii.card} />
-            ))}
-          </Skeleton>
-        )}
+        <EditorPlaceholder productQuery={productQuery} />
         {discardSheet}
       </ScreenFrame>
     );

@@ -15,7 +15,8 @@ export function useEditedReview(gtin: string) {
   const review = summary ? ownReview : (listedItem?.review ?? ownReview);
   return {
     productQuery,
-    product: productQuery.data ?? listedItem?.product,
+    /** Null if the product is no longer in the catalogue. */
+    product: productQuery.data === undefined ? listedItem?.product : productQuery.data,
     review,
     // A query without data is pending again during each retry, which must not hide the form.
     isLoading: !review && !reviewsQuery.isFetched && reviewsQuery.isPending,
