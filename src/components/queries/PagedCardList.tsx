@@ -2,13 +2,12 @@ import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
-import { loadNextPage } from "@api/queries/loadNextPage";
-import { NextPageFooter } from "@components/feedback/NextPageFooter";
 import { Skeleton, SkeletonRows } from "@components/feedback/Skeleton";
 import { screenStyles } from "@components/layout/ScreenFrame";
 import { spacing } from "@constants/theme";
 import { usePullToRefresh } from "@hooks/usePullToRefresh";
 
+import { loadNextPage, NextPageFooter } from "./NextPageFooter";
 import { QueryView } from "./QueryView";
 
 const SKELETON_CARD_COUNT = 4;

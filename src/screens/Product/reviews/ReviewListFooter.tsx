@@ -1,4 +1,4 @@
-import { NextPageFooter } from "@components/feedback/NextPageFooter";
+import { NextPageFooter } from "@components/queries/NextPageFooter";
 
 import type { ProductReviews } from "./useProductReviews";
 

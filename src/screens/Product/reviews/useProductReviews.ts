@@ -1,5 +1,5 @@
-import { loadNextPage } from "@api/queries/loadNextPage";
 import { useReviewsOfProduct } from "@api/queries/reviews";
+import { loadNextPage } from "@components/queries/NextPageFooter";
 
 export type ProductReviews = ReturnType<typeof useProductReviews>;
 
