@@ -4,7 +4,7 @@ import type { ScannedCode } from "@device/types";
 
 import type { Preview } from "../preview/createPreview";
 import { CheckboxField, PresetButtons, SelectField } from "./fields";
-import { CODE_PRESETS, FAULT_PRESETS, PUSH_PRESETS } from "./presets";
+import { FAULT_PRESETS, getCodePresets, getPushPresets, type PresetGtins } from "./presets";
 
 const PERMISSIONS = ["undetermined", "granted", "denied"] as const;
 const SYMBOLOGIES = [
@@ -17,7 +17,7 @@ const SYMBOLOGIES = [
   "code-128",
 ] as const;
 
-export function PhoneControls({ preview }: { preview: Preview }) {
+export function PhoneControls({ preview, gtins }: { preview: Preview; gtins: PresetGtins }) {
   const { faults, phone, setFontScale } = preview;
   const state = useSyncExternalStore(phone.subscribe, phone.getState);
   const [code, setCode] = useState<ScannedCode>({ payload: "", symbology: "ean-13" });
@@ -40,7 +40,7 @@ export function PhoneControls({ preview }: { preview: Preview }) {
     <>
       <form action={() => scanCode(code)}>
         <h2>Show the camera a code</h2>
-        <PresetButtons presets={CODE_PRESETS} onClick={scanCode} />
+        <PresetButtons presets={getCodePresets(gtins)} onClick={scanCode} />
         <label>
           Payload
           <input
@@ -108,7 +108,7 @@ export function PhoneControls({ preview }: { preview: Preview }) {
       </section>
       <section>
         <h2>Send a push message</h2>
-        <PresetButtons presets={PUSH_PRESETS} onClick={phone.sendPushMessage} />
+        <PresetButtons presets={getPushPresets(gtins)} onClick={phone.sendPushMessage} />
       </section>
     </>
   );

@@ -2,9 +2,11 @@ import "./workbench.css";
 
 import { useState } from "react";
 
+import { SAMPLE_GTINS } from "../api/sampleProducts";
 import type { LaunchOptions, Preview } from "../preview/createPreview";
 import { CheckboxField, PresetButtons, SelectField } from "./fields";
 import { PhoneControls } from "./PhoneControls";
+import { DEMO_GTINS } from "./presets";
 
 const BACKEND_KEY = "workbench:backend";
 const DEFAULT_BACKEND = "Dev server";
@@ -68,7 +70,12 @@ export function Workbench() {
             onClick={(runAction) => runAction()}
           />
         </section>
-        {preview && <PhoneControls preview={preview} />}
+        {preview && (
+          <PhoneControls
+            preview={preview}
+            gtins={backend === DEFAULT_BACKEND ? DEMO_GTINS : SAMPLE_GTINS}
+          />
+        )}
       </aside>
     </main>
   );

@@ -2,7 +2,13 @@ import type { PushMessage, ScannedCode } from "@device/types";
 
 import type { Fault } from "../api/core/faults";
 
-const DEMO_GTIN = "4609990000012";
+export type PresetGtins = { yogurt: string; sausages: string; unknown: string };
+
+export const DEMO_GTINS: PresetGtins = {
+  yogurt: "4609990000012",
+  sausages: "4609990000029",
+  unknown: "4607001770016",
+};
 
 /** The dev server's receipt lookup stand-in chooses its answer by `fiscalDrive`. */
 function createReceiptCode(fiscalDrive: string): ScannedCode {
@@ -11,18 +17,20 @@ function createReceiptCode(fiscalDrive: string): ScannedCode {
   return { payload, symbology: "qr-code" };
 }
 
-export const CODE_PRESETS: Record<string, ScannedCode> = {
-  Product: { payload: DEMO_GTIN, symbology: "ean-13" },
-  "Blacklisted product": { payload: "4609990000029", symbology: "ean-13" },
-  "Marking code": { payload: "(01)04600000000013", symbology: "data-matrix" },
-  "Unknown product": { payload: "4607001770016", symbology: "ean-13" },
-  "Wrong check digit": { payload: "1234567890123", symbology: "ean-13" },
-  Receipt: createReceiptCode("9999078900001235"),
-  "Receipt, slow lookup": createReceiptCode("9999078900000001"),
-  "Receipt, failing lookup": createReceiptCode("9999078900000004"),
-  "Loyalty card": { payload: "7780 0412 9963", symbology: "code-128" },
-  "Other QR": { payload: "https://example.com", symbology: "qr-code" },
-};
+export function getCodePresets(gtins: PresetGtins): Record<string, ScannedCode> {
+  return {
+    Product: { payload: gtins.yogurt, symbology: "ean-13" },
+    "Blacklisted product": { payload: gtins.sausages, symbology: "ean-13" },
+    "Marking code": { payload: "(01)04600000000013", symbology: "data-matrix" },
+    "Unknown product": { payload: gtins.unknown, symbology: "ean-13" },
+    "Wrong check digit": { payload: "1234567890123", symbology: "ean-13" },
+    Receipt: createReceiptCode("9999078900001235"),
+    "Receipt, slow lookup": createReceiptCode("9999078900000001"),
+    "Receipt, failing lookup": createReceiptCode("9999078900000004"),
+    "Loyalty card": { payload: "7780 0412 9963", symbology: "code-128" },
+    "Other QR": { payload: "https://example.com", symbology: "qr-code" },
+  };
+}
 
 export const FAULT_PRESETS: Record<string, Fault | undefined> = {
   None: undefined,
@@ -37,7 +45,9 @@ export const FAULT_PRESETS: Record<string, Fault | undefined> = {
   "503 Unavailable": { kind: "status", status: 503 },
 };
 
-export const PUSH_PRESETS: Record<string, PushMessage> = {
-  "Review thanked": { text: "Someone thanked you for a review", path: `product/${DEMO_GTIN}` },
-  "Receipt ready": { text: "Your receipt's items are ready", path: "receipts" },
-};
+export function getPushPresets(gtins: PresetGtins): Record<string, PushMessage> {
+  return {
+    "Review thanked": { text: "Someone thanked you for a review", path: `product/${gtins.yogurt}` },
+    "Receipt ready": { text: "Your receipt's items are ready", path: "receipts" },
+  };
+}

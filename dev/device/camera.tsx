@@ -1,9 +1,8 @@
 import { useEffect, useEffectEvent, useSyncExternalStore } from "react";
-import { StyleSheet } from "react-native";
-import Svg, { Defs, RadialGradient, Rect, Stop } from "react-native-svg";
 
 import type { Camera, CameraPreviewProps, ScannedCode } from "@device/types";
 
+import { CameraScene } from "./CameraScene";
 import type { PhoneStore } from "./phoneState";
 
 export function createCameraStandIn({ getState, setState, subscribe }: PhoneStore) {
@@ -39,17 +38,7 @@ export function createCameraStandIn({ getState, setState, subscribe }: PhoneStor
 
     useEffect(() => setState({ isTorchOn }), [isTorchOn]);
 
-    return (
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Defs>
-          <RadialGradient id="scene" cx="50%" cy="40%" r="70%">
-            <Stop offset={0} stopColor={isTorchOn ? "#8C887A" : "#55544B"} />
-            <Stop offset={1} stopColor="#141915" />
-          </RadialGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill="url(#scene)" />
-      </Svg>
-    );
+    return <CameraScene isLit={isTorchOn} />;
   }
 
   const camera: Camera = {

@@ -1,13 +1,12 @@
+import { SAMPLE_GTINS } from "../../dev/api/sampleProducts";
 import { expect, test } from "../support/fixtures";
-
-const YOGURT_GTIN = "4609990000012";
 
 test("the viewfinder", async ({ app, page, captureScreen }) => {
   await app.launch();
   await expect(page.getByRole("switch", { name: "Torch" })).toBeVisible();
   await captureScreen("scan");
 
-  await app.scanCode(YOGURT_GTIN);
+  await app.scanCode(SAMPLE_GTINS.yogurt);
   await page.getByRole("button", { name: "Back" }).click();
   await page.getByRole("switch", { name: "Torch" }).click();
   await expect(page.getByRole("button", { name: /^Last viewed/ })).toBeVisible();

@@ -2,10 +2,11 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import type { ScannedCode } from "@device/types";
 
+import { SAMPLE_GTINS } from "../../../dev/api/sampleProducts";
 import { renderApp } from "../../../test/renderApp";
 
-const YOGURT: ScannedCode = { payload: "4609990000012", symbology: "ean-13" };
-const SAUSAGES: ScannedCode = { payload: "4609990000029", symbology: "ean-13" };
+const YOGURT: ScannedCode = { payload: SAMPLE_GTINS.yogurt, symbology: "ean-13" };
+const SAUSAGES: ScannedCode = { payload: SAMPLE_GTINS.sausages, symbology: "ean-13" };
 const ADVERTISING_QR: ScannedCode = { payload: "https://example.com", symbology: "qr-code" };
 const RECEIPT_PAYLOAD = "t=20240105T1230&s=1234.50&fn=9287440300000001&i=12345&fp=1234567890&n=1";
 const HINT = "Point at a barcode or a receipt QR code";
@@ -174,7 +175,7 @@ describe("typed codes", () => {
   test("a typed code opens its product", async () => {
     await renderViewfinder();
     await pressButton("Type code");
-    await typeCode("4 609990 000012");
+    await typeCode("4 600000 000015");
 
     expect(await findYogurt()).toBeOnTheScreen();
   });
@@ -182,11 +183,11 @@ describe("typed codes", () => {
   test("a mistyped code stays in the field with the reason", async () => {
     await renderViewfinder();
     await pressButton("Type code");
-    await typeCode("4609990000013");
+    await typeCode("4600000000016");
 
     expect(screen.getByText("Try again")).toBeOnTheScreen();
     expect(screen.getByText("One of the digits looks wrong.")).toBeOnTheScreen();
-    expect(screen.getByLabelText("Barcode number")).toHaveDisplayValue("4609990000013");
+    expect(screen.getByLabelText("Barcode number")).toHaveDisplayValue("4600000000016");
   });
 
   test("a live code does not interrupt typing", async () => {

@@ -1,13 +1,11 @@
 import { useState } from "react";
-import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { Button } from "@components/buttons/Button";
 import { TextField } from "@components/forms/TextField";
 import { spacing } from "@constants/theme";
+import { useLayoutSize } from "@hooks/useLayoutSize";
 import { parseScanPayload, type ScanResult } from "@utils/parseScanPayload";
-
-/** Above this font scale, the field and its button do not fit on one line. */
-const MAX_INLINE_FONT_SCALE = 1.3;
 
 type TypedCodeFormProps = {
   shouldAutoFocus?: boolean;
@@ -16,7 +14,7 @@ type TypedCodeFormProps = {
 };
 
 export function TypedCodeForm({ shouldAutoFocus, onResult }: TypedCodeFormProps) {
-  const isInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
+  const isInline = !useLayoutSize().isLargeText;
   const [text, setText] = useState("");
   const [error, setError] = useState<string>();
 
