@@ -9,7 +9,7 @@ from pydantic import SecretStr
 from sqlalchemy import select, update
 
 from dev.mail_sink import find_free_port
-from tests.processes import (
+from dev.processes import (
     WAIT_TIMEOUT_SECONDS,
     build_environment,
     kill_process_group,

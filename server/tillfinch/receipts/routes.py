@@ -1,4 +1,4 @@
-from flask import Response, request
+from flask import Response
 
 from tillfinch.auth.access import MEMBER, get_current_user
 from tillfinch.database import get_utc_now

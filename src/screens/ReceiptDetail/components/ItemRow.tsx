@@ -1,0 +1,93 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import type { ReceiptItem } from "@api/queries/receiptOverlay";
+import { Chip } from "@components/buttons/Chip";
+import { Touchable } from "@components/buttons/Touchable";
+import { Badge, PendingBadge } from "@components/feedback/Badge";
+import { AppText } from "@components/typography/AppText";
+import { categories } from "@constants/categories";
+import { sizes, spacing } from "@constants/theme";
+import { useLayoutSize } from "@hooks/useLayoutSize";
+import { useMoney } from "@hooks/useMoney";
+import { formatAmount } from "@utils/money";
+
+const WEIGHT_DECIMAL_COUNT = 3;
+
+type ItemRowProps = { item: ReceiptItem; onEdit: () => void; onChangeCategory: () => void };
+
+function formatQuantity({ qty, priceMinor }: ReceiptItem): string {
+  const quantity = Number.isInteger(qty) ? String(qty) : qty.toFixed(WEIGHT_DECIMAL_COUNT);
+  return priceMinor === undefined ? `× ${quantity}` : `${quantity} × ${formatAmount(priceMinor)}`;
+}
+
+export function ItemRow({ item, onEdit, onChangeCategory }: ItemRowProps) {
+  const navigation = useNavigation();
+  const { formatMoney } = useMoney();
+  const { isLargeText } = useLayoutSize();
+  const { name, productId, isPending } = item;
+  const category = categories[item.category];
+  const amount = formatMoney(item.sumMinor);
+
+  return (
+    <View>
+      <Touchable
+        label={`${name}, ${formatQuantity(item)}, ${amount}, edit`}
+        onPress={onEdit}
+        style={[styles.summary, isLargeText && styles.stackedSummary]}
+      >
+        <AppText style={!isLargeText && styles.name}>{name}</AppText>
+        <AppText weight="semibold">{amount}</AppText>
+      </Touchable>
+      <View style={styles.details}>
+        <View style={styles.chips}>
+          <Chip
+            size="small"
+            label={category.label}
+            aria-label={`${category.label}, change the category of ${name}`}
+            dotColor={category.color}
+            trailingIcon="chevron-down"
+            onPress={onChangeCategory}
+          />
+          {productId !== null && (
+            <Chip
+              size="small"
+              label="Product"
+              aria-label={`Product, ${item.productName ?? name}`}
+              trailingIcon="chevron-right"
+              onPress={() => navigation.navigate("Product", { gtin: productId })}
+            />
+          )}
+          {item.blacklistReason !== null && <Badge label="Blacklisted" tone="danger" />}
+          {isPending && <PendingBadge />}
+        </View>
+        <AppText variant="caption" color="muted" aria-hidden style={styles.quantity}>
+          {formatQuantity(item)}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: "row",
+    columnGap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  stackedSummary: { flexDirection: "column" },
+  name: { flex: 1 },
+  // A chip's touch target is taller than its pill, so this row overlaps the padding above it.
+  details: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: spacing.sm,
+    marginTop: -spacing.lg,
+    paddingHorizontal: spacing.lg,
+    pointerEvents: "box-none",
+  },
+  chips: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
+  quantity: { paddingVertical: 14 },
+});

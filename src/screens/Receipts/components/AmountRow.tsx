@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Touchable, type TouchableProps } from "@components/buttons/Touchable";
+import { PendingBadge } from "@components/feedback/Badge";
+import { AppText } from "@components/typography/AppText";
+import { spacing } from "@constants/theme";
+import { useLayoutSize } from "@hooks/useLayoutSize";
+
+type AmountRowProps = Omit<TouchableProps, "label" | "children" | "style"> & {
+  title: string;
+  subtitle: string;
+  amount: string;
+  /** Left out where the texts need the room. */
+  leading?: ReactNode;
+  isTitleBold?: boolean;
+  isPending?: boolean;
+};
+
+export function AmountRow({
+  title,
+  subtitle,
+  amount,
+  leading,
+  isTitleBold,
+  isPending,
+  ...touchableProps
+}: AmountRowProps) {
+  const { isLargeText, isNarrow } = useLayoutSize();
+  return (
+    <Touchable
+      {...touchableProps}
+      label={[title, subtitle, amount, isPending && "Pending"].filter(Boolean).join(", ")}
+      style={[styles.row, isLargeText && styles.stackedRow]}
+    >
+      {!isLargeText && !isNarrow && leading}
+      <View style={!isLargeText && styles.texts}>
+        <AppText weight={isTitleBold ? "semibold" : "regular"} numberOfLines={3}>
+          {title}
+        </AppText>
+        <AppText variant="small" color="muted" numberOfLines={3}>
+          {subtitle}
+        </AppText>
+      </View>
+      <View style={[styles.figures, isLargeText && styles.stackedFigures]}>
+        <AppText weight="semibold">{amount}</AppText>
+        {isPending && <PendingBadge />}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  stackedRow: { flexDirection: "column", alignItems: "stretch", gap: 0 },
+  texts: { flex: 1 },
+  figures: { alignItems: "flex-end" },
+  stackedFigures: { alignItems: "flex-start" },
+});

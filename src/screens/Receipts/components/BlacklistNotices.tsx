@@ -1,0 +1,72 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+
+import { useBlacklistNotices } from "@api/queries/receipts";
+import { dismissBlacklistNotice } from "@api/writes/receipts";
+import { IconButton } from "@components/buttons/IconButton";
+import { Touchable } from "@components/buttons/Touchable";
+import { Icon } from "@components/media/Icon";
+import { AppText } from "@components/typography/AppText";
+import { radii, spacing } from "@constants/theme";
+import { createThemedStyles } from "@contexts/ThemeContext";
+import { useWriteQueue } from "@hooks/useWriteQueue";
+import { formatShortDate } from "@utils/dates";
+
+const TITLE = "You bought a blacklisted product";
+/** Each dismissal brings up the next notice. */
+const MAX_VISIBLE_COUNT = 2;
+
+export function BlacklistNotices() {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { enqueue } = useWriteQueue();
+  const notices = useBlacklistNotices().slice(0, MAX_VISIBLE_COUNT);
+
+  return notices.map(({ productId, itemName, receiptId, purchasedAt }) => {
+    const message = `${itemName}, on ${formatShortDate(purchasedAt)}`;
+    return (
+      <View key={productId} style={styles.notice}>
+        <Touchable
+          label={`${TITLE}, ${message}`}
+          onPress={() => navigation.navigate("ReceiptDetail", { receiptId })}
+          style={styles.content}
+        >
+          <Icon name="alert-octagon" color="danger" />
+          <View style={styles.texts}>
+            <AppText variant="small" weight="semibold">
+              {TITLE}
+            </AppText>
+            <AppText variant="small" numberOfLines={3}>
+              {message}
+            </AppText>
+          </View>
+        </Touchable>
+        <IconButton
+          icon="close"
+          iconSize={20}
+          color="danger"
+          label={`Dismiss notice, ${itemName}`}
+          onPress={() => void enqueue(dismissBlacklistNotice, { gtin: productId, itemName })}
+        />
+      </View>
+    );
+  });
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  notice: {
+    flexDirection: "row",
+    alignItems: "center",
+    borderRadius: radii.card,
+    backgroundColor: colors.dangerTint,
+  },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1 },
+}));

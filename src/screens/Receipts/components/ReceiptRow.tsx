@@ -1,0 +1,95 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+
+import type { ListedReceipt } from "@api/queries/receiptOverlay";
+import { Touchable } from "@components/buttons/Touchable";
+import { Avatar } from "@components/media/Avatar";
+import { Icon } from "@components/media/Icon";
+import { AppText } from "@components/typography/AppText";
+import { spacing } from "@constants/theme";
+import { createThemedStyles } from "@contexts/ThemeContext";
+import { useMoney } from "@hooks/useMoney";
+import { formatRelativeDate, formatTime } from "@utils/dates";
+import { getOperationLabel, getSignedTotal, getStoreLabel } from "@utils/receipts";
+import { formatCount, joinDetails } from "@utils/text";
+
+import { useDeleteReceipt } from "../hooks/useDeleteReceipt";
+import { AmountRow } from "./AmountRow";
+
+const ACCESSIBILITY_ACTIONS = [{ name: "delete", label: "Delete" }];
+
+const avatarsByState = {
+  parsed: { icon: "qrcode", tone: "neutral" },
+  fetching: { icon: "timer-sand", tone: "neutral" },
+  itemized: { icon: "receipt-text-outline", tone: "primary" },
+  fetchFailed: { icon: "refresh", tone: "accent" },
+} as const;
+
+function describeReceipt({ purchasedAt, opType, state, itemCount }: ListedReceipt): string {
+  const day = formatRelativeDate(purchasedAt);
+  if (state === "fetching") return joinDetails(day, "Fetching items");
+  if (state === "fetchFailed") return joinDetails(day, "Items didn’t load");
+  const itemLabel = itemCount === 0 ? "No items" : formatCount(itemCount, "item");
+  return joinDetails(`${day}, ${formatTime(purchasedAt)}`, getOperationLabel(opType) ?? itemLabel);
+}
+
+/** A swipe reveals Delete, which screen readers get as a custom action. */
+export function ReceiptRow({ receipt }: { receipt: ListedReceipt }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { formatMoney } = useMoney();
+  const deleteWithUndo = useDeleteReceipt();
+  const title = getStoreLabel(receipt.storeName);
+  const isPurchase = getOperationLabel(receipt.opType) === undefined;
+
+  return (
+    <ReanimatedSwipeable
+      overshootRight={false}
+      renderRightActions={() => (
+        <Touchable
+          label={`Delete receipt, ${title}`}
+          onPress={() => void deleteWithUndo(receipt)}
+          style={styles.deleteButton}
+        >
+          <Icon name="trash-can-outline" size={22} color="white" />
+          <AppText variant="caption" weight="medium" color="white">
+            Delete
+          </AppText>
+        </Touchable>
+      )}
+    >
+      {/* Opaque, since a pressed row is translucent and Delete lies beneath it. */}
+      <View style={styles.row}>
+        <AmountRow
+          isTitleBold
+          title={title}
+          subtitle={describeReceipt(receipt)}
+          amount={formatMoney(getSignedTotal(receipt))}
+          isPending={receipt.isPending}
+          leading={
+            isPurchase ? (
+              <Avatar {...avatarsByState[receipt.state]} />
+            ) : (
+              <Avatar icon="arrow-u-left-top" tone="neutral" />
+            )
+          }
+          onPress={() => navigation.navigate("ReceiptDetail", { receiptId: receipt.id })}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={() => void deleteWithUndo(receipt)}
+        />
+      </View>
+    </ReanimatedSwipeable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { backgroundColor: colors.card },
+  deleteButton: {
+    alignItems: "center",
+    justifyContent: "center",
+    minWidth: 80,
+    paddingHorizontal: spacing.md,
+    backgroundColor: colors.alert,
+  },
+}));
