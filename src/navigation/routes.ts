@@ -30,7 +30,7 @@ export type RootStackParamList = {
   ReviewEditor: { gtin: string };
   MyReviews: undefined;
   ComparePrices: { gtin: string };
-  AddPrice: { gtin: string };
+  AddPrice: { gtin: string; storeName?: string };
   Browser: { url: string };
   ReceiptConfirm: ReceiptCode;
   ReceiptDetail: { receiptId: string };

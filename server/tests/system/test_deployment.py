@@ -11,7 +11,7 @@ import socketio
 
 from dev.databases import create_database_if_missing, drop_database
 from dev.mail_sink import find_free_port
-from tests.processes import is_port_open, run_process, run_redis, wait_until
+from dev.processes import is_port_open, run_process, run_redis, wait_until
 
 pytestmark = pytest.mark.deployment
 

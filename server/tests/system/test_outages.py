@@ -12,8 +12,8 @@ import socketio
 from sqlalchemy import make_url
 
 from dev.mail_sink import find_free_port
+from dev.processes import build_environment, run_gunicorn, run_redis, wait_until
 from tests.factories import ProductFactory
-from tests.processes import build_environment, run_gunicorn, run_redis, wait_until
 from tests.system.tcp_proxy import TcpProxy
 from tillfinch.auth.tokens import issue_token
 
