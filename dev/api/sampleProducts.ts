@@ -22,7 +22,7 @@ export const SAMPLE_GTINS = {
   bare: "4600000000084",
   /** The GTIN of the Data Matrix sample, whose check digit is wrong. */
   kefir: "4600000000013",
-  unknown: "4607001770016",
+  unknown: "4607001770015",
   unknownBlacklisted: "4600000000091",
 } as const;
 

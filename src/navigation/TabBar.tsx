@@ -4,8 +4,9 @@ import { View } from "react-native";
 import { Touchable } from "@components/buttons/Touchable";
 import { Icon, type IconName } from "@components/media/Icon";
 import { AppText } from "@components/typography/AppText";
-import { spacing } from "@constants/theme";
+import { radii, spacing } from "@constants/theme";
 import { createThemedStyles } from "@contexts/ThemeContext";
+import { formatCount } from "@utils/text";
 
 import type { TabParamList } from "./routes";
 
@@ -20,7 +21,7 @@ const tabIcons: Record<keyof TabParamList, IconName> = {
   Profile: "account-circle-outline",
 };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   return (
     <View
@@ -30,6 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     >
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
+        const alertCount = Number(descriptors[route.key]?.options.tabBarBadge ?? 0);
         const color = isSelected ? "primary" : "muted";
 
         function handlePress() {
@@ -46,12 +48,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           <Touchable
             key={route.key}
             role="tab"
-            label={route.name}
+            label={
+              alertCount > 0 ? `${route.name}, ${formatCount(alertCount, "alert")}` : route.name
+            }
             aria-selected={isSelected}
             onPress={handlePress}
             style={styles.tab}
           >
-            <Icon name={tabIcons[route.name as keyof TabParamList]} size={26} color={color} />
+            <View>
+              <Icon name={tabIcons[route.name as keyof TabParamList]} size={26} color={color} />
+              {alertCount > 0 && <View style={styles.alertDot} />}
+            </View>
             <AppText
               variant="caption"
               weight={isSelected ? "semibold" : "medium"}
@@ -76,4 +83,15 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   tab: { flex: 1, alignItems: "center", gap: 2, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  alertDot: {
+    position: "absolute",
+    top: -2,
+    right: -4,
+    width: 14,
+    height: 14,
+    borderWidth: 2,
+    borderRadius: radii.pill,
+    borderColor: colors.card,
+    backgroundColor: colors.danger,
+  },
 }));

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useState } from "react";
 
+import { useBlacklistNotices } from "@api/queries/receipts";
 import { ColorSchemeOverride, useTheme } from "@contexts/ThemeContext";
 import { OfflineScanResolver } from "@screens/History/components/OfflineScanResolver";
 import { ProfileScreen } from "@screens/Profile/ProfileScreen";
@@ -17,6 +18,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   const { scheme } = useTheme();
+  const blacklistNoticeCount = useBlacklistNotices().length;
   const [isTabBarDark, setIsTabBarDark] = useState(false);
 
   return (
@@ -32,7 +34,11 @@ export function TabNavigator() {
       >
         <Tab.Screen name="Scan" component={ScanScreen} />
         <Tab.Screen name="Search" component={SearchScreen} />
-        <Tab.Screen name="Receipts" component={ReceiptsScreen} />
+        <Tab.Screen
+          name="Receipts"
+          component={ReceiptsScreen}
+          options={{ tabBarBadge: blacklistNoticeCount }}
+        />
         <Tab.Screen name="Wallet" component={WalletScreen} />
         <Tab.Screen name="Profile" component={ProfileScreen} />
       </Tab.Navigator>

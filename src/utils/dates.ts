@@ -15,6 +15,11 @@ export function formatShortDate(isoValue: string): string {
   return format(date, isThisYear(date) ? "d MMM" : "d MMM yyyy");
 }
 
+/** Returns `8 Jan` in any year, for dates within a period that makes the year obvious. */
+export function formatDateWithoutYear(isoValue: string): string {
+  return format(parseISO(isoValue), "d MMM");
+}
+
 /** Returns `Today`, `Yesterday` or the short date. */
 export function formatRelativeDate(isoValue: string): string {
   const date = parseISO(isoValue);

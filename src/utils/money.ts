@@ -1,3 +1,6 @@
+/** The largest amount that the server accepts. */
+export const MAX_AMOUNT_MINOR = 99_999_999_999;
+
 const MINOR_UNITS_PER_MAJOR = 100;
 const NO_BREAK_SPACE = "\u00A0";
 

@@ -55,7 +55,7 @@ function AlternativeCard({ product, reason }: Schemas["Alternative"]) {
     <Touchable
       label={[product.name, product.brand, reasonLabels[reason], price].filter(Boolean).join(", ")}
       onPress={() => navigation.dispatch(StackActions.push("Product", { gtin: product.id }))}
-      style={{ width: CARD_WIDTH * Math.min(Math.max(fontScale, 1), MAX_CARD_SCALE) }}
+      style={{ flexGrow: 1, width: CARD_WIDTH * Math.min(Math.max(fontScale, 1), MAX_CARD_SCALE) }}
     >
       <Card style={styles.card}>
         <View style={styles.figures}>
@@ -88,7 +88,7 @@ function AlternativeCard({ product, reason }: Schemas["Alternative"]) {
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  cards: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  cards: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
   card: { flexGrow: 1, gap: spacing.sm, padding: spacing.md },
   figures: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   grow: { flex: 1 },

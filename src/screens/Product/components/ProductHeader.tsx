@@ -9,6 +9,11 @@ import { useLayoutSize } from "@hooks/useLayoutSize";
 
 const LONG_NAME_LENGTH = 48;
 
+/** Stops a line from breaking between a number and its unit, as in `450 g`. */
+function attachUnits(name: string): string {
+  return name.replace(/(\d) (?=\S{1,3}(\s|$))/g, "$1\u00A0");
+}
+
 type ProductHeaderProps = Pick<Product, "name" | "brand" | "category" | "imageUrl"> & {
   manufacturer?: string;
 };
@@ -22,6 +27,7 @@ export function ProductHeader({
 }: ProductHeaderProps) {
   const { isLargeText, isNarrow } = useLayoutSize();
   const isNameLong = name.length > LONG_NAME_LENGTH;
+  const shortNameVariant = isNarrow || isLargeText ? "heading" : "title";
 
   return (
     <View style={[styles.header, !isLargeText && styles.row, isNameLong && styles.topAligned]}>
@@ -32,8 +38,8 @@ export function ProductHeader({
             {brand}
           </AppText>
         )}
-        <AppText variant={isNameLong ? "body" : "title"} weight="bold" role="heading">
-          {name}
+        <AppText variant={isNameLong ? "body" : shortNameVariant} weight="bold" role="heading">
+          {attachUnits(name)}
         </AppText>
         <AppText variant="caption" color="muted" style={styles.details}>
           {[manufacturer, categories[category].label].filter(Boolean).join("\n")}

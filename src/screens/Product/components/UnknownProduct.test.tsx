@@ -16,8 +16,8 @@ it("shows the code and offers to add the product", async () => {
 });
 
 it.each([
-  ["an in-store code", "2900000148217", /store’s own label/],
-  ["a wrong check digit", "4607001770015", /wrong check digit/],
+  ["an in-store code", "2900000148215", /store’s own label/],
+  ["a wrong check digit", "4607001770016", /wrong check digit/],
 ])("does not offer to add %s", async (_description, gtin, reason) => {
   await renderProduct(gtin);
 

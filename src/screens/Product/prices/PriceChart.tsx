@@ -1,4 +1,4 @@
-import { addDays, differenceInCalendarDays, format, parseISO } from "date-fns";
+import { addDays, differenceInCalendarDays, parseISO } from "date-fns";
 import { useState } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 import Svg, { Circle, Line, Polygon, Polyline } from "react-native-svg";
@@ -7,7 +7,7 @@ import { AppText, type AppTextProps } from "@components/typography/AppText";
 import { spacing } from "@constants/theme";
 import { useTheme } from "@contexts/ThemeContext";
 import { useMoney } from "@hooks/useMoney";
-import { formatDayAndMonth } from "@utils/dates";
+import { formatDateWithoutYear, formatIsoDate } from "@utils/dates";
 
 import {
   calculateAmountTicks,
@@ -43,7 +43,7 @@ export function PriceChart({ history, firstPoint, lastPoint }: PriceChartProps) 
   const marker = { x: projectX(selectedPoint.x), y: projectY(selectedPoint.y) };
 
   const formatPoint = ({ date, amountMinor }: PricePoint) =>
-    `${formatMoney(amountMinor)} on ${formatDayAndMonth(date)}`;
+    `${formatMoney(amountMinor)} on ${formatDateWithoutYear(date)}`;
   const description =
     `Price chart. From ${formatPoint(firstPoint)} to ${formatPoint(lastPoint)}. ` +
     `Lowest ${formatMoney(Math.min(...amounts))}, highest ${formatMoney(Math.max(...amounts))}.`;
@@ -54,7 +54,7 @@ export function PriceChart({ history, firstPoint, lastPoint }: PriceChartProps) 
 
   return (
     <View style={styles.chart}>
-      <AppText variant="small" weight="medium" color="primary">
+      <AppText variant="caption" weight="semibold" color="primary">
         {formatPoint(selectedPoint)}
       </AppText>
       <View style={styles.axes}>
@@ -107,7 +107,7 @@ export function PriceChart({ history, firstPoint, lastPoint }: PriceChartProps) 
           </View>
           <View aria-hidden style={styles.dateAxis}>
             {listAxisDates(firstPoint.date, lastPoint.date).map((date) => (
-              <AxisLabel key={date.getTime()}>{format(date, "d MMM")}</AxisLabel>
+              <AxisLabel key={date}>{formatDateWithoutYear(date)}</AxisLabel>
             ))}
           </View>
         </View>
@@ -122,11 +122,11 @@ export function PriceChart({ history, firstPoint, lastPoint }: PriceChartProps) 
 }
 
 /** Returns both ends, and the middle day if the range is long enough for it to sit in the middle. */
-function listAxisDates(firstIsoDate: string, lastIsoDate: string): Date[] {
-  const [firstDate, lastDate] = [parseISO(firstIsoDate), parseISO(lastIsoDate)];
-  const dayCount = differenceInCalendarDays(lastDate, firstDate);
+function listAxisDates(firstDate: string, lastDate: string): string[] {
+  const dayCount = differenceInCalendarDays(parseISO(lastDate), parseISO(firstDate));
   if (dayCount < MIN_DAYS_FOR_MIDDLE_LABEL) return [firstDate, lastDate];
-  return [firstDate, addDays(firstDate, Math.round(dayCount / 2)), lastDate];
+  const middleDate = formatIsoDate(addDays(parseISO(firstDate), Math.round(dayCount / 2)));
+  return [firstDate, middleDate, lastDate];
 }
 
 function AxisLabel(props: AppTextProps) {

@@ -8,7 +8,7 @@ import { Sheet } from "@components/sheets/Sheet";
 import { AppText } from "@components/typography/AppText";
 import { spacing } from "@constants/theme";
 import { useMoney } from "@hooks/useMoney";
-import { formatDayAndMonth, formatShortDate } from "@utils/dates";
+import { formatDateWithoutYear, formatDayAndMonth } from "@utils/dates";
 import { joinDetails } from "@utils/text";
 
 import type { PricePoint } from "./chartGeometry";
@@ -70,7 +70,7 @@ export function PriceHistoryCard({ averageMinor, history, regionName }: PriceHis
 function TrendBadge({ firstPoint, lastPoint }: { firstPoint: PricePoint; lastPoint: PricePoint }) {
   const changeMinor = lastPoint.amountMinor - firstPoint.amountMinor;
   const percentage = Math.round((Math.abs(changeMinor) * 100) / firstPoint.amountMinor);
-  const period = `since ${formatShortDate(firstPoint.date)}`;
+  const period = `since ${formatDateWithoutYear(firstPoint.date)}`;
 
   if (percentage === 0)
     return <Badge tone="neutral" icon="trending-neutral" label={`Same ${period}`} />;
