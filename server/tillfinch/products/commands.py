@@ -19,6 +19,7 @@ from tillfinch.products.importing.writing import RowOutcome
 from tillfinch.search.tiers import rebalance_tiers
 from tillfinch.tabular.errors import TabularFileError
 from tillfinch.tabular.lines import DEFAULT_ENCODING
+from tillfinch.uploads.service import delete_public_images
 
 DEFAULT_WORKER_COUNT = min(os.cpu_count() or 1, 4)
 
@@ -93,6 +94,7 @@ def _import_stream(
     with tqdm(total=byte_count, unit="B", unit_scale=True, delay=1, mininterval=1) as progress_bar:
         for result in results:
             outcomes.update(result.outcomes)
+            delete_public_images(*result.replaced_image_urls)
             if result.rejections:
                 lines = [f"line {number}: {reason}" for number, reason in result.rejections]
                 tqdm.write("\n".join(lines), file=sys.stderr)

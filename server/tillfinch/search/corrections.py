@@ -1,6 +1,6 @@
 """Decides whether a query holds a typo, and which words to search for instead."""
 
-from tillfinch.search.lexicon import count_documents, find_corrections
+from tillfinch.search.lexicon import find_corrections
 from tillfinch.search.queries import TextQuery
 
 MIN_WORD_LENGTH = 3
@@ -11,14 +11,13 @@ MAX_CORRECTION_COUNT = 5
 TYPO_FREQUENCY_RATIO = 100
 
 
-def correct_query(query: TextQuery, *, has_matches: bool) -> TextQuery | None:
+def correct_query(
+    query: TextQuery, document_counts: dict[str, int], *, has_matches: bool
+) -> TextQuery | None:
     """Return `query` with its rarest word corrected, or None if no correction is plausible."""
-    words = [group[0] for group in query.word_groups]
-    if not query.prefix or (has_matches and words):
+    words = query.list_whole_words()
+    if has_matches and words:
         return None
-    document_counts = dict(
-        zip([*words, query.prefix], count_documents(words, query.prefix), strict=True)
-    )
     candidates = [word for word in document_counts if _is_correctable(word)]
     if not candidates:
         return None
@@ -29,7 +28,12 @@ def correct_query(query: TextQuery, *, has_matches: bool) -> TextQuery | None:
         limit=MAX_CORRECTION_COUNT if words or query.category else 1,
     )
     min_count = TYPO_FREQUENCY_RATIO * document_counts[rarest_word] if has_matches else 0
-    spellings = tuple(word for word, count in corrections.items() if count >= min_count)
+    # Another word of the query is no correction: it would make the misspelt word optional.
+    spellings = tuple(
+        word
+        for word, count in corrections.items()
+        if count >= min_count and word not in document_counts
+    )
     return query.replace_word(rarest_word, spellings) if spellings else None
 
 

@@ -14,15 +14,18 @@ _LAST_CHARACTER = chr(0x10FFFF)
 _MIN_CORRECTED_PREFIX_LENGTH = 4
 # A word one edit away is a likelier correction than a longer word that starts with an edit.
 _WHOLE_WORD_BONUS = 10
+_MAX_COUNTED_COMPLETIONS = 2_000
 
-_COUNT_DOCUMENTS = text("""
-    SELECT (
-        SELECT coalesce(sum(document_count), 0) FROM search_words
-        WHERE word BETWEEN bounds.first_word AND bounds.last_word
+# The commonest prefixes have too many completions to add up, and need no exact count.
+_COUNT_DOCUMENTS = text(f"""
+    SELECT first_word, (
+        SELECT coalesce(sum(document_count), 0) FROM (
+            SELECT document_count FROM search_words
+            WHERE word BETWEEN first_word AND last_word LIMIT {_MAX_COUNTED_COMPLETIONS}
+        ) AS completions
     )
     FROM unnest(CAST(:first_words AS text[]), CAST(:last_words AS text[]))
-        WITH ORDINALITY AS bounds(first_word, last_word, position)
-    ORDER BY position
+        AS bounds(first_word, last_word)
 """)
 
 _SELECT_CORRECTIONS = text(f"""
@@ -44,10 +47,13 @@ _SELECT_CORRECTIONS = text(f"""
 """)
 
 
-def count_documents(words: Sequence[str], prefix: str) -> list[int]:
-    """Estimate the number of documents with each of `words` and, last, with `prefix`."""
-    parameters = {"first_words": [*words, prefix], "last_words": [*words, prefix + _LAST_CHARACTER]}
-    return list(db.session.scalars(_COUNT_DOCUMENTS, parameters))
+def count_documents(words: Sequence[str], prefix: str) -> dict[str, int]:
+    """Estimate the number of documents with each of `words`, and with `prefix` unless empty."""
+    last_words = {word: word for word in words}
+    if prefix:
+        last_words[prefix] = prefix + _LAST_CHARACTER
+    parameters = {"first_words": list(last_words), "last_words": list(last_words.values())}
+    return dict(db.session.execute(_COUNT_DOCUMENTS, parameters).all())
 
 
 def find_corrections(word: str, *, is_prefix: bool, limit: int) -> dict[str, int]:
@@ -62,7 +68,7 @@ def find_corrections(word: str, *, is_prefix: bool, limit: int) -> dict[str, int
         "last_character": _LAST_CHARACTER,
         "limit": limit,
     }
-    return dict(db.session.execute(_SELECT_CORRECTIONS, parameters).tuples().all())
+    return dict(db.session.execute(_SELECT_CORRECTIONS, parameters).all())
 
 
 def generate_edits(word: str) -> list[str]:

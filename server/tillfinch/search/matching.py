@@ -1,7 +1,7 @@
 """Finds the documents that match a query, tier by tier."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import asdict, dataclass
 
 from sqlalchemy import text
 
@@ -10,6 +10,7 @@ from tillfinch.search.models import SORTED_TIERS, TAIL_TIERS
 
 WHOLE_WORD_BOOST = 4
 KEYWORD_BOOST = 3
+MIN_SEPARATELY_RANKED_COUNT = 100
 
 # A tail tier is returned in heap order, which only a serial bitmap scan keeps from page to page.
 # LIMIT would otherwise tempt the planner into a sequential scan.
@@ -20,14 +21,14 @@ _CONFIGURE_PLANNER = text("""
         set_config('work_mem', '32MB', true)
 """)
 
-_ORDER_BY_RELEVANCE = f"""
-    ORDER BY
-        (CAST(popularity AS bigint) + 1)
-            * CASE WHEN tokens @@ CAST(:whole_word AS tsquery) THEN {WHOLE_WORD_BOOST} ELSE 1 END
-            * CASE WHEN tokens @@ CAST(:keyword AS tsquery) THEN {KEYWORD_BOOST} ELSE 1 END DESC,
-        length(tokens),
-        gtin
+_RANKING_COLUMNS = f"""
+    gtin,
+    (CAST(popularity AS bigint) + 1)
+        * CASE WHEN tokens @@ CAST(:whole_word AS tsquery) THEN {WHOLE_WORD_BOOST} ELSE 1 END
+        * CASE WHEN tokens @@ CAST(:keyword AS tsquery) THEN {KEYWORD_BOOST} ELSE 1 END AS score,
+    length(tokens) AS token_count
 """
+_RANKING_ORDER = "score DESC, token_count, gtin"
 
 
 @dataclass(frozen=True)
@@ -38,6 +39,19 @@ class Conditions:
     indexed: Sequence[str]
     # Tested on the rows that the index returns.
     filtered: Sequence[str] = ()
+
+    def format_predicate(self) -> str:
+        # The function form of @@ cannot use the index.
+        templates = ["tokens @@ {}"] * len(self.indexed)
+        templates += ["ts_match_vq(tokens, {})"] * len(self.filtered)
+        return " AND ".join(
+            template.format(f"CAST(:{name} AS tsquery)")
+            for template, name in zip(templates, self.get_parameters(), strict=True)
+        )
+
+    def get_parameters(self) -> dict[str, str]:
+        queries = [*self.indexed, *self.filtered]
+        return {f"condition_{index}": query for index, query in enumerate(queries)}
 
 
 @dataclass(frozen=True)
@@ -54,32 +68,43 @@ def configure_planner() -> None:
 
 
 def match_sorted_tiers(conditions: Conditions, boosts: Boosts, limit: int) -> list[str]:
-    parameters = {"whole_word": boosts.whole_word, "keyword": boosts.keyword, "limit": limit}
-    return _match_tiers(SORTED_TIERS, conditions, _ORDER_BY_RELEVANCE, parameters)
+    """Return up to `limit` GTINs, by relevance.
+
+    A query with many matches in the first tier is ranked tier by tier, so that the larger second
+    tier is read only once the first runs out. Any other query is ranked across both.
+    """
+    first_tier, second_tier = SORTED_TIERS
+    predicate = conditions.format_predicate()
+    statement = f"""
+        WITH first_tier AS (
+            SELECT {_RANKING_COLUMNS} FROM search_documents
+            WHERE tier = {first_tier} AND {predicate}
+            ORDER BY {_RANKING_ORDER} LIMIT :first_tier_limit
+        )
+        SELECT gtin FROM (
+            SELECT *, false AS is_deferred FROM first_tier
+            UNION ALL
+            SELECT {_RANKING_COLUMNS},
+                (SELECT count(*) FROM first_tier) >= {MIN_SEPARATELY_RANKED_COUNT}
+            FROM search_documents
+            WHERE tier = {second_tier} AND {predicate}
+                AND (SELECT count(*) FROM first_tier) < :first_tier_limit
+        ) AS documents
+        ORDER BY is_deferred, {_RANKING_ORDER} LIMIT :limit
+    """
+    limits = {"limit": limit, "first_tier_limit": max(limit, MIN_SEPARATELY_RANKED_COUNT)}
+    return _fetch_gtins(statement, {**conditions.get_parameters(), **asdict(boosts), **limits})
 
 
 def match_tail_tiers(conditions: Conditions, limit: int) -> list[str]:
-    return _match_tiers(TAIL_TIERS, conditions, "", {"limit": limit})
-
-
-def _match_tiers(
-    tiers: range, conditions: Conditions, ordering: str, parameters: dict[str, object]
-) -> list[str]:
-    """Return GTINs. PostgreSQL reads a tier only if those before it did not reach the limit."""
-    indexed = {f"indexed_{index}": query for index, query in enumerate(conditions.indexed)}
-    filtered = {f"filtered_{index}": query for index, query in enumerate(conditions.filtered)}
-    predicate = " AND ".join(
-        [
-            *(f"tokens @@ CAST(:{name} AS tsquery)" for name in indexed),
-            # The function form of @@ cannot use the index.
-            *(f"ts_match_vq(tokens, CAST(:{name} AS tsquery))" for name in filtered),
-        ]
-    )
+    """Return up to `limit` GTINs. PostgreSQL stops at the tier in which it reaches the limit."""
+    predicate = conditions.format_predicate()
     selects = " UNION ALL ".join(
-        f"(SELECT gtin FROM search_documents WHERE tier = {tier} AND {predicate}"
-        f" {ordering} LIMIT :limit)"
-        for tier in tiers
+        f"SELECT gtin FROM search_documents WHERE tier = {tier} AND {predicate}"
+        for tier in TAIL_TIERS
     )
-    return list(
-        db.session.scalars(text(f"{selects} LIMIT :limit"), parameters | indexed | filtered)
-    )
+    return _fetch_gtins(f"{selects} LIMIT :limit", {**conditions.get_parameters(), "limit": limit})
+
+
+def _fetch_gtins(statement: str, parameters: dict[str, object]) -> list[str]:
+    return list(db.session.scalars(text(statement), parameters).all())

@@ -54,14 +54,14 @@ class TextQuery:
             return Conditions([*indexed, short_prefix])
         full_prefix = f"{format_word_token(self.prefix)}:*"
         # The short prefix would select nothing if another word of the query starts with it.
-        is_selective = short_prefix not in map(format_prefix_token, self._list_whole_words())
+        is_selective = short_prefix not in map(format_prefix_token, self.list_whole_words())
         if prefix_document_count > MAX_PREFIX_SCAN_DOCUMENT_COUNT and is_selective:
             return Conditions([*indexed, short_prefix], filtered=[full_prefix])
         return Conditions([*indexed, full_prefix])
 
     def build_boosts(self) -> Boosts:
         keywords = [
-            f"{format_word_token(word)}:{KEYWORD_WEIGHT}" for word in self._list_whole_words()
+            f"{format_word_token(word)}:{KEYWORD_WEIGHT}" for word in self.list_whole_words()
         ]
         if not self.prefix:
             return Boosts(whole_word="", keyword=" | ".join(keywords))
@@ -69,5 +69,5 @@ class TextQuery:
         keywords.append(f"{last_word}:*{KEYWORD_WEIGHT}")
         return Boosts(whole_word=last_word, keyword=" | ".join(keywords))
 
-    def _list_whole_words(self) -> list[str]:
+    def list_whole_words(self) -> list[str]:
         return [word for group in self.word_groups for word in group]

@@ -60,19 +60,25 @@ def _match_text(query: TextQuery, limit: int) -> list[str]:
     if not (query.prefix or query.category):
         return []
     configure_planner()
-    gtins = _match_all_tiers(query, limit)
-    if len(gtins) < limit and (corrected_query := correct_query(query, has_matches=bool(gtins))):
-        gtins = list(dict.fromkeys(gtins + _match_all_tiers(corrected_query, limit)))
-    return gtins[:limit]
-
-
-def _match_all_tiers(query: TextQuery, limit: int) -> list[str]:
     gtins = match_sorted_tiers(query.build_conditions(), query.build_boosts(), limit)
-    if len(gtins) < limit:
-        prefix_count = count_documents([], query.prefix)[0] if query.has_long_prefix else 0
-        gtins += match_tail_tiers(query.build_conditions(prefix_count), limit - len(gtins))
-    # A document that moves to the tail between the two statements is in both results.
-    return list(dict.fromkeys(gtins))
+    if len(gtins) == limit:
+        return gtins
+
+    document_counts = count_documents(query.list_whole_words(), query.prefix)
+    prefix_count = document_counts.get(query.prefix, 0)
+    gtins += match_tail_tiers(query.build_conditions(prefix_count), limit - len(gtins))
+    if len(gtins) < limit and (
+        corrected := correct_query(query, document_counts, has_matches=bool(gtins))
+    ):
+        # These may repeat exact matches, so `limit` of them are needed.
+        corrected_gtins = match_sorted_tiers(
+            corrected.build_conditions(), corrected.build_boosts(), limit
+        )
+        if remaining_count := limit - len(corrected_gtins):
+            conditions = corrected.build_conditions(prefix_count)
+            corrected_gtins += match_tail_tiers(conditions, remaining_count)
+        gtins += corrected_gtins
+    return list(dict.fromkeys(gtins))[:limit]
 
 
 def _load_active_products(gtins: list[str]) -> list[Product]:

@@ -49,26 +49,33 @@ def _tokenize_text(text: str) -> tuple[list[str], str]:
 @lru_cache(maxsize=100_000)
 def _tokenize_chunk(chunk: str) -> tuple[tuple[str, ...], str]:
     words = split_chunk(chunk)
-    indexed_words = words
-    if not APOSTROPHES.isdisjoint(chunk):
-        # `L'Oréal` is found by `oreal` too, and `Reese's` by `reese`.
-        parts = split_chunk(chunk, split_at_apostrophes=True)
-        indexed_words = words + [part for part in parts if len(part) > 1]
     tokens = ""
-    for word in indexed_words:
-        tokens += f"{format_word_token(word)} "
+    for word in words + _list_other_spellings(chunk):
+        # A lexeme without a position would match every weight.
+        tokens += f"{format_word_token(word)}:1 "
         for length in range(1, min(len(word), MAX_INDEXED_PREFIX_LENGTH) + 1):
             tokens += f"{format_prefix_token(word[:length])} "
     return tuple(words), tokens
 
 
+def _list_other_spellings(chunk: str) -> list[str]:
+    """`L'Oréal` is found by `oreal` too, and `Coca-Cola` by `cocacola`."""
+    spellings = []
+    if not APOSTROPHES.isdisjoint(chunk):
+        spellings += split_chunk(chunk, split_at_apostrophes=True)
+    if "-" in chunk:
+        spellings += filter(str.isalpha, split_chunk(chunk.replace("-", "")))
+    return [spelling for spelling in spellings if len(spelling) > 1]
+
+
 def _find_head_word(name_words: list[str]) -> list[str]:
     """Return the noun that a name is built on, if any.
 
-    It opens a Russian name (`Молоко топлёное`) and precedes the size in an English one
-    (`Whole milk 1 l`).
+    It is the first Russian word (`Nivea мыло детское`), and in an English name the last word
+    before the size (`Whole milk 1 l`).
     """
-    if name_words and is_cyrillic(name_words[0]):
-        return name_words[:1]
+    for word in name_words:
+        if is_cyrillic(word) and len(word) >= _MIN_HEAD_WORD_LENGTH:
+            return [word]
     words_before_size = takewhile(str.isalpha, name_words)
     return [word for word in words_before_size if len(word) >= _MIN_HEAD_WORD_LENGTH][-1:]

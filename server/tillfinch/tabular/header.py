@@ -41,7 +41,7 @@ def find_header(lines: Iterator[tuple[int, str]], columns: Sequence[Column]) -> 
             titles = _split_titles(line, separator)
             matches = _match_columns(titles, columns)
             missing_names = [name for name in required_names if name not in matches]
-            if matches and not missing_names:
+            if matches and not missing_names and not has_undecodable_text(line):
                 return Header(separator, titles, _get_unique_indexes(matches, line_number))
             closest_missing_names = min(closest_missing_names, missing_names, key=len)
         skipped_text += line[:1000]

@@ -42,6 +42,7 @@ class Batch:
 class BatchResult(NamedTuple):
     outcomes: Counter[RowOutcome]
     rejections: list[Rejection]
+    replaced_image_urls: list[str | None]
 
 
 def split_batches(catalogue: CatalogueFile, max_row_count: int) -> Iterator[Batch]:
@@ -82,9 +83,9 @@ def import_batch(
         duplicate_count += gtin in fields_by_gtin
         fields_by_gtin.setdefault(gtin, {}).update(fields, **overrides)
     with _get_engine(database_url).begin() as connection:
-        outcomes = write_products(connection, fields_by_gtin)
+        outcomes, replaced_image_urls = write_products(connection, fields_by_gtin)
     outcomes.update({RowOutcome.DUPLICATE: duplicate_count, RowOutcome.REJECTED: len(rejections)})
-    return BatchResult(outcomes, sorted(rejections))
+    return BatchResult(outcomes, sorted(rejections), replaced_image_urls)
 
 
 def initialize_worker() -> None:

@@ -28,6 +28,7 @@ TAXONOMY_TAGS = (
 DEPARTMENT_KEYWORDS = (
     (Category.PETS, "pet, cat food, dog food, животных, кошек, собак, зоотовар*"),
     (Category.BABY, "baby, infant, diaper, nappies, детское питание, детьми, подгузники"),
+    (Category.HOUSEHOLD, "toilet paper, бумага туалетная, туалетная бумага, полотенца бумажные"),
     (Category.TOBACCO, "tobacco, cigar, cigarette, табак*, табачн*, сигар*"),
     (
         Category.HEALTH,
@@ -42,7 +43,7 @@ DEPARTMENT_KEYWORDS = (
     ),
     (
         Category.HOUSEHOLD,
-        "household, cleaning, cleaner, detergent, laundry, dishwashing, kitchenware, toilet paper, "
+        "household, cleaning, cleaner, detergent, laundry, dishwashing, kitchenware, "
         "хозяйственн*, хозтовары, бытовая химия, посуда, посуды, стирки, салфетки, насекомыми, "
         "текстиль, для дома",
     ),
@@ -60,7 +61,8 @@ FOOD_KEYWORDS = (
         Category.ALCOHOL,
         "alcohol, alcoholic beverage, alcoholic drink, beer, ale, lager, wine, vodka, whisky, "
         "whiskey, spirit, liquor, liqueur, rum, gin, cider, алкогол*, алкогольные напитки, пиво, "
-        "вино, вина, водка, коньяк*, виски, ликер*, шампанское, сидр",
+        "вино, вина, водка, коньяк*, виски, ликер*, шампанское, сидр, "
+        "слабоалкогольные, винный",
     ),
     (
         Category.DAIRY_EGGS,
@@ -117,9 +119,10 @@ FOOD_KEYWORDS = (
 # Names that say too little for two products to be of the same kind.
 GENERIC_NAMES = frozenset(
     {
-        *("default", "other", "misc", "unknown", "unclassified", "uncategorized", "null"),
+        *("default", "other", "misc", "unknown", "unclassified", "null", "еда"),
+        *("uncategorized", "uncategorised"),
         *("food", "foods", "groceries", "non food products", "farming products", "breakfasts"),
-        *("plant based foods", "plant based foods and beverages", "plant based beverages"),
+        *("plant based foods", "plant based beverages", "fruits and vegetables"),
         *("beverages", "sugared beverages", "non sugared beverages", "non alcoholic beverages"),
         *("sweetened beverages", "unsweetened beverages", "artificially sweetened beverages"),
         *("alcoholic beverages", "dairies", "snacks", "sugary snacks", "sweet snacks"),
@@ -128,5 +131,6 @@ GENERIC_NAMES = frozenset(
         *("неклассифицированные", "прочее", "разное", "другое", "продукты", "продукты питания"),
         *("косметика", "парфюмерия", "аптека", "лекарственные средства", "хозяйственные товары"),
         *("бытовая химия", "бакалея", "напитки", "алкоголь", "молочные продукты", "консервы"),
+        *("алкогольные напитки", "напитки безалкогольные", "кондитерские изделия"),
     }
 )

@@ -8,7 +8,7 @@ import orjson
 
 from tillfinch.categories import Category
 from tillfinch.products.importing import fields
-from tillfinch.products.importing.categories import classify_tags
+from tillfinch.products.importing.categories import classify_food_name, classify_tags
 from tillfinch.products.importing.fields import ProductFields
 from tillfinch.tabular.header import Column
 from tillfinch.tabular.lines import ENCODING_ERROR, has_undecodable_text
@@ -87,6 +87,9 @@ def parse_fields(row: Row) -> ProductFields:
     values |= fields.build_category_fields(classify_tags(tags_text))
     if project.category:
         values["category"] = project.category
+    elif project is PROJECTS["food"] and "category" not in values:
+        # Many records have no tags.
+        values |= fields.build_category_fields(classify_food_name(values["name"]))
     if "ingredients_text" in row.cells:
         ingredients = row.parse_optional("ingredients_text", fields.parse_ingredients) or ""
         values |= fields.build_composition_fields(_ALLERGEN_MARKUP.sub(r"\1", ingredients))

@@ -3,7 +3,7 @@
 from collections import Counter
 from enum import StrEnum
 from operator import itemgetter
-from typing import cast
+from typing import NamedTuple, cast
 
 import psycopg
 from sqlalchemy import Connection, text
@@ -20,6 +20,12 @@ class RowOutcome(StrEnum):
     UNCHANGED = "unchanged"
     DUPLICATE = "duplicate"
     REJECTED = "rejected"
+
+
+class WriteResult(NamedTuple):
+    outcomes: Counter[RowOutcome]
+    # Members' photos among these are to be deleted after the commit.
+    replaced_image_urls: list[str | None]
 
 
 # Every column that an import writes. Ratings and moderation are not among them.
@@ -67,15 +73,14 @@ _UPSERT_STAGED_PRODUCTS = text(f"""
 """)
 
 
-def write_products(
-    connection: Connection, fields_by_gtin: dict[str, ProductFields]
-) -> Counter[RowOutcome]:
+def write_products(connection: Connection, fields_by_gtin: dict[str, ProductFields]) -> WriteResult:
     """Add or update products and their search documents. The caller commits."""
     connection.execute(_CONFIGURE_TRANSACTION)
     stored_rows = connection.execute(_SELECT_STORED_PRODUCTS, {"gtins": " ".join(fields_by_gtin)})
     stored_by_gtin = {row.id: row for row in stored_rows.all()}
     outcomes: Counter[RowOutcome] = Counter()
     changed_rows = []
+    replaced_image_urls = []
     # Rows are locked in GTIN order, so concurrent imports cannot deadlock.
     for gtin, fields in sorted(fields_by_gtin.items()):
         stored = stored_by_gtin.get(gtin)
@@ -86,9 +91,11 @@ def write_products(
         else:
             outcomes[RowOutcome.UPDATED if stored else RowOutcome.ADDED] += 1
             changed_rows.append((gtin, *_get_column_values(merged_fields)))
+        if stored and stored.image_url and stored.image_url != merged_fields["image_url"]:
+            replaced_image_urls += [stored.image_url, stored.thumbnail_url]
     if changed_rows:
         _upsert_rows(connection, changed_rows)
-    return outcomes
+    return WriteResult(outcomes, replaced_image_urls)
 
 
 def _get_retained_fields(stored: ProductFields) -> ProductFields:
