@@ -16,7 +16,7 @@ def validate_card_number(number: str, card_format: CardFormat) -> None:
         )
     if card_format is CardFormat.EAN13:
         _validate_ean13(number)
-    if card_format is CardFormat.CODE128 and not number.isascii():
+    if card_format is CardFormat.CODE128 and not (number.isascii() and number.isprintable()):
         raise ValueError("CODE128 takes only Latin letters, digits and basic symbols. Choose QR.")
 
 

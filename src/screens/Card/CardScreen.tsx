@@ -1,0 +1,19 @@
+import { CardView } from "@components/cards/CardView";
+import type { RootScreenProps } from "@navigation/routes";
+
+import { CardAtTill } from "./components/CardAtTill";
+
+export function CardScreen({ navigation, route }: RootScreenProps<"Card">) {
+  const { cardId } = route.params;
+  return (
+    <CardView cardId={cardId}>
+      {(card) => (
+        <CardAtTill
+          card={card}
+          onEdit={() => navigation.navigate("CardEditor", { cardId })}
+          onDeleted={navigation.goBack}
+        />
+      )}
+    </CardView>
+  );
+}
