@@ -97,7 +97,7 @@ export function useReceipt(receiptId: string) {
 
   const serverReceipt = query.data ?? findListedReceipt(queryClient, receiptId);
   const receipt = applyReceiptWrites(isNotFound ? undefined : serverReceipt, writes);
-  const isMissing = !receipt && (isNotFound || writes.length > 0);
+  const isMissing = !receipt && (isNotFound || writes.at(-1)?.type === "receipt.delete");
   return { query, receipt, isMissing };
 }
 

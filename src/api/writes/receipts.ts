@@ -29,7 +29,10 @@ const itemFieldsSchema = z.object({
 const itemPayloadSchema = basePayloadSchema.extend({ itemId: z.string(), itemName: z.string() });
 
 const getQueryKeys = () => [queryKeys.account("receipts")];
-const getRecordKeys = ({ receipt }: BasePayload) => [`receipt:${receipt.id}`];
+// Generic, so that `defineWrite` infers the payload from its schema alone.
+const getRecordKeys = <Payload extends BasePayload>({ receipt }: Payload) => [
+  `receipt:${receipt.id}`,
+];
 const getReceiptParams = ({ receipt }: BasePayload) => ({ path: { id: receipt.id } });
 const getItemParams = ({ receipt, itemId }: z.infer<typeof itemPayloadSchema>) => ({
   path: { id: receipt.id, itemId },

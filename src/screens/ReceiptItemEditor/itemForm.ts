@@ -2,10 +2,9 @@ import { z } from "zod";
 
 import type { ReceiptItem } from "@api/queries/receiptOverlay";
 import type { Category } from "@constants/categories";
-import { formatAmountInput, parseAmountMinor } from "@utils/money";
+import { formatAmountInput, MAX_AMOUNT_MINOR, parseAmountMinor } from "@utils/money";
 
 const MAX_NAME_LENGTH = 256;
-const MAX_AMOUNT_MINOR = 99_999_999_999;
 const QUANTITY_PATTERN = /^\d{1,6}([.,]\d{1,6})?$/;
 const QUANTITY_MESSAGE = "Enter a quantity such as 2 or 0.75.";
 const AMOUNT_MESSAGE = "Enter an amount such as 89.90.";

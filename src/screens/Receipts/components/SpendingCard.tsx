@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useRefreshReceipts } from "@api/queries/receipts";
 import { useSpending } from "@api/queries/spending";
 import type { Schemas } from "@api/types";
 import { Badge } from "@components/feedback/Badge";
@@ -20,10 +21,12 @@ type SpendingCardProps = { month: string; onChangeMonth: (month: string) => void
 
 export function SpendingCard({ month, onChangeMonth }: SpendingCardProps) {
   const { query, hasPendingChanges } = useSpending(month);
+  // Retry reloads the list as well, which shows no error of its own beside this one.
+  const refetch = useRefreshReceipts();
   return (
     <Card style={styles.card}>
       <MonthSwitcher month={month} onChange={onChangeMonth} />
-      <QueryView query={query} skeleton={<SpendingSkeleton />} isCompact>
+      <QueryView query={{ ...query, refetch }} skeleton={<SpendingSkeleton />} isCompact>
         {(spending) => (
           <View style={styles.content}>
             <View style={styles.total}>
