@@ -38,6 +38,7 @@ def read_text(content, **options):
         pytest.param("название;item_name;price\nx;Сыр;4,5\n", id="name beside its alias"),
         pytest.param("price;extra;item_name\n4,5;x;Сыр\n", id="other order and extra column"),
         pytest.param('"item_name", "price"\n Сыр , "4,5"\n', id="spaces around cells"),
+        pytest.param("item_name;price\nСыр\0\0;\u00a04,5\n", id="padding"),
         pytest.param("item_name;price\nСыр;4,5;;\n", id="trailing separators"),
         pytest.param("item_name;price\nСыр;4,5\nitem_name;price\n", id="repeated header"),
     ],

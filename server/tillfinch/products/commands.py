@@ -2,11 +2,14 @@ import codecs
 import os
 import sys
 from collections import Counter
+from concurrent.futures.process import BrokenProcessPool
 from io import BufferedReader
 from pathlib import Path
 
 import click
+import psycopg
 from flask.cli import AppGroup
+from sqlalchemy.exc import OperationalError
 from tqdm import tqdm
 
 from tillfinch.config import get_settings
@@ -64,6 +67,9 @@ def import_products(file: Path, attribution: str | None, encoding: str, worker_c
             _import_stream(stream, encoding, worker_count, overrides, outcomes)
     except TabularFileError as error:
         raise click.ClickException(f"{file}: {error}") from None
+    except (OperationalError, psycopg.OperationalError, BrokenProcessPool) as error:
+        reason = str(error).splitlines()[0]
+        raise click.ClickException(f"the import stopped and can be run again: {reason}") from None
     finally:
         if outcomes.total():
             click.echo(", ".join(f"{outcomes[outcome]:,} {outcome}" for outcome in RowOutcome))

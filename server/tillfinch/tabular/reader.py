@@ -14,6 +14,9 @@ from tillfinch.tabular.lines import (
     read_lines,
 )
 
+# Fixed-width exports pad with NUL.
+_PADDING = " \t\n\0\u00a0\u200b\u202f\u3000\ufeff"
+
 ValueT = TypeVar("ValueT")
 
 
@@ -77,7 +80,7 @@ def _build_row(line_number: int, values: list[str], header: Header) -> Row:
             f"quote cells that contain {header.separator!r}",
         )
     values += [""] * (column_count - len(values))
-    cells = {name: values[index].strip() for name, index in header.column_indexes.items()}
+    cells = {name: values[index].strip(_PADDING) for name, index in header.column_indexes.items()}
     if has_undecodable_text("".join(cells.values())):
         return Row(line_number, {}, ENCODING_ERROR)
     return Row(line_number, cells)

@@ -80,6 +80,15 @@ def test_interrupted_import_keeps_its_rows_and_a_rerun_completes_it(run_import):
     assert f"{4000 - kept_count:,} added, 0 updated, {kept_count:,} unchanged" in result.stdout
 
 
+def test_unreachable_database_stops_the_import_with_one_line(run_import, override_settings):
+    override_settings(database_url=f"{get_settings().database_url}_missing")
+
+    result = run_import("gtin,name\n4600000000015,Milk\n")
+
+    assert result.exit_code == 1
+    assert "Error: the import stopped and can be run again" in result.stderr
+
+
 def test_last_row_for_a_gtin_wins_across_parallel_batches(app, tmp_path):
     path = tmp_path / "catalogue.csv"
     rows = "".join(f"{create_gtin(index % 7)},Version {index}\n" for index in range(70))

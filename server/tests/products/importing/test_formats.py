@@ -9,7 +9,7 @@ from tillfinch.tabular.errors import RowError, TabularFileError
 
 RECORD = {
     "code": "4600000000015",
-    "product_name": " Сосиски &quot;Молочные&quot; ",
+    "product_name": " <b>Сосиски</b> &quot;Молочные&quot; ",
     "brands": "Lugovo,Lugovo Farm",
     "brand_owner": "Lugovo LLC",
     "categories_tags": ["en:meats", "en:sausages"],

@@ -22,12 +22,18 @@ MAX_POPULARITY = 1_000_000_000
 # An additive that the table does not rate is never counted as safe.
 UNRATED_ADDITIVE_HAZARD = 1
 
+_HTML_TAG = re.compile(r"</?(a|b|br|div|em|i|li|p|span|strong|u|ul)(\s[^<>]*|/)?>", re.IGNORECASE)
 _CHARACTER_REFERENCE = re.compile(r"&#?\w{1,8};")
 
 
 def parse_label(text: str) -> str:
-    """Parse a name, brand or manufacturer."""
     return _clean_text(text, MAX_LABEL_LENGTH)
+
+
+def parse_name(text: str) -> str:
+    if not (name := parse_label(text)):
+        raise RowError(f"{text!r} holds only markup")
+    return name
 
 
 def parse_ingredients(text: str) -> str:
@@ -74,6 +80,8 @@ def build_category_fields(classification: Classification) -> ProductFields:
 def _clean_text(text: str, max_length: int) -> str:
     if len(text) > max_length:
         raise RowError(f"the text has {len(text):,} characters; the limit is {max_length:,}")
+    if "<" in text:
+        text = _HTML_TAG.sub(" ", text)
     if "&" in text:
         text = _CHARACTER_REFERENCE.sub(lambda match: html.unescape(match[0]), text)
     return " ".join(text.split())

@@ -49,11 +49,14 @@ def _read_decompressed_lines(stream: BufferedReader, encoding: str) -> Iterator[
 
 
 def _is_json_lines(first_lines: list[tuple[int, str]]) -> bool:
-    """Decide by the majority of lines, so that a damaged first record is only a bad row."""
+    """The first line or the majority decides, so that a damaged first record is only a bad row."""
     texts = [text for _, line in first_lines if (text := line.lstrip())]
-    if texts and texts[0].startswith(("[\n", "[{", "{\n")):
+    if not texts:
+        return False
+    if texts[0].startswith(("[\n", "[{", "{\n")):
         raise TabularFileError("the file is one JSON document; JSONL has one object on each line")
-    return bool(texts) and sum(text.startswith("{") for text in texts) * 2 >= len(texts)
+    object_count = sum(text.startswith("{") for text in texts)
+    return texts[0].startswith("{") or object_count * 2 >= len(texts)
 
 
 def _has_open_food_facts_header(first_lines: list[tuple[int, str]]) -> bool:

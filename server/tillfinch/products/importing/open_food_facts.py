@@ -75,7 +75,7 @@ def parse_fields(row: Row) -> ProductFields:
     values: ProductFields = {
         "name": row.parse_optional("product_name", fields.parse_label)
         or row.parse_optional("generic_name", fields.parse_label)
-        or row.parse_required("product_name", fields.parse_label),
+        or row.parse_required("product_name", fields.parse_name),
         "attribution": f"{project.name} (ODbL; photos CC BY-SA)",
     }
     if "brands" in row.cells:

@@ -20,7 +20,7 @@ COLUMNS = (
 
 
 def parse_fields(row: Row) -> ProductFields:
-    values: ProductFields = {"name": row.parse_required("name", fields.parse_label)}
+    values: ProductFields = {"name": row.parse_required("name", fields.parse_name)}
     for column_name in ("brand", "manufacturer"):
         if column_name in row.cells:
             values[column_name] = row.parse_optional(column_name, fields.parse_label) or ""
