@@ -7,7 +7,7 @@ export type PresetGtins = { yogurt: string; sausages: string; unknown: string };
 export const DEMO_GTINS: PresetGtins = {
   yogurt: "4609990000012",
   sausages: "4609990000029",
-  unknown: "4607001770016",
+  unknown: "4607001770015",
 };
 
 /** The dev server's receipt lookup stand-in chooses its answer by `fiscalDrive`. */
