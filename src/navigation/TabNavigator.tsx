@@ -8,6 +8,7 @@ import { ProfileScreen } from "@screens/Profile/ProfileScreen";
 import { ReceiptsScreen } from "@screens/Receipts/ReceiptsScreen";
 import { ScanScreen } from "@screens/Scan/ScanScreen";
 import { SearchScreen } from "@screens/Search/SearchScreen";
+import { WalletSync } from "@screens/Wallet/components/WalletSync";
 import { WalletScreen } from "@screens/Wallet/WalletScreen";
 
 import type { TabParamList } from "./routes";
@@ -24,6 +25,7 @@ export function TabNavigator() {
   return (
     <DarkTabBarContext value={setIsTabBarDark}>
       <OfflineScanResolver />
+      <WalletSync />
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
         tabBar={(props) => (

@@ -1,13 +1,20 @@
-import { StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { IconButton } from "@components/buttons/IconButton";
 import { spacing } from "@constants/theme";
+import { useTheme } from "@contexts/ThemeContext";
 
 import { TextField, type TextFieldProps } from "./TextField";
 
-type SearchFieldProps = TextFieldProps & { value: string; onChangeText: (text: string) => void };
+type SearchFieldProps = TextFieldProps & {
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Shows that the results on screen belong to earlier text. */
+  isUpdating?: boolean;
+};
 
-export function SearchField(props: SearchFieldProps) {
+export function SearchField({ isUpdating, ...props }: SearchFieldProps) {
+  const { colors } = useTheme();
   return (
     <TextField
       isLabelHidden
@@ -17,16 +24,19 @@ export function SearchField(props: SearchFieldProps) {
       autoCapitalize="none"
       autoCorrect={false}
       trailing={
-        props.value !== "" && (
-          <IconButton
-            icon="close-circle"
-            iconSize={20}
-            color="muted"
-            label="Clear search"
-            onPress={() => props.onChangeText("")}
-            style={styles.clearButton}
-          />
-        )
+        <>
+          {isUpdating && <ActivityIndicator aria-label="Updating results" color={colors.muted} />}
+          {props.value !== "" && (
+            <IconButton
+              icon="close-circle"
+              iconSize={20}
+              color="muted"
+              label="Clear search"
+              onPress={() => props.onChangeText("")}
+              style={styles.clearButton}
+            />
+          )}
+        </>
       }
       {...props}
     />

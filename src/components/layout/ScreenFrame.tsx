@@ -2,12 +2,14 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { use, useRef, useState, type PropsWithChildren, type ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { TitleBar, type TitleBarProps } from "@components/navigation/TitleBar";
 import { spacing } from "@constants/theme";
 import { createThemedStyles, useTheme } from "@contexts/ThemeContext";
+
+import { KeyboardAwareScrollView } from "./KeyboardAwareScrollView";
 
 type ScreenFrameProps = PropsWithChildren<{
   title: string;
@@ -63,12 +65,9 @@ export function ScreenFrame(props: ScreenFrameProps) {
         />
         <View style={[styles.fill, !bottomBar && { marginBottom: bottomInset }]}>
           {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[screenStyles.content, styles.sections]}
-            >
+            <KeyboardAwareScrollView contentStyle={[screenStyles.content, styles.sections]}>
               {children}
-            </ScrollView>
+            </KeyboardAwareScrollView>
           ) : (
             children
           )}

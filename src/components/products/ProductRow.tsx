@@ -86,7 +86,7 @@ function RowLayout(props: RowLayoutProps) {
       onPress={() => onPress()}
       style={styles.row}
     >
-      <ProductImage url={imageUrl} category={category} size={isLargeText ? 48 : 64} />
+      {!isLargeText && <ProductImage url={imageUrl} category={category} size={64} />}
       <View style={styles.texts}>
         <AppText weight="semibold" numberOfLines={3} style={styles.title}>
           {title}

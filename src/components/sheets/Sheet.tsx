@@ -5,7 +5,15 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, type PropsWithChildren } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import {
+  use,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  type PropsWithChildren,
+} from "react";
 import { BackHandler, Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -38,6 +46,7 @@ export function Sheet({ isOpen, ...props }: SheetProps) {
 function OpenSheet({ title, onClose, isFullHeight = false, children }: Omit<SheetProps, "isOpen">) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const screenNavigation = use(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   useHideScreensBehindSheet();
@@ -53,15 +62,18 @@ function OpenSheet({ title, onClose, isFullHeight = false, children }: Omit<Shee
     };
   }, []);
 
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  const closeSheet = useEffectEvent(() => onClose());
 
   useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      closeSheet();
+      return true;
+    });
     return () => subscription.remove();
   }, []);
+
+  // A deep link or a toast can open another screen, which the sheet must not cover.
+  useEffect(() => screenNavigation?.addListener("blur", () => closeSheet()), [screenNavigation]);
 
   return (
     <BottomSheetModal

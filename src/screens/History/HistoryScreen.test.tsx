@@ -1,7 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { SAMPLE_GTINS } from "../../../dev/api/sampleProducts";
+import { pressButton } from "../../../test/pressButton";
 import { renderApp } from "../../../test/renderApp";
 
 type App = Awaited<ReturnType<typeof renderApp>>;
@@ -71,8 +72,8 @@ it("clears after a confirmation, and stays empty after a restart", async () => {
   await viewProduct(app, SAMPLE_GTINS.milk, "Whole milk 3.2%, 1 l");
   await app.restart({ name: "History" });
 
-  await userEvent.press(await screen.findByRole("button", { name: "Clear history" }));
-  await userEvent.press(await screen.findByRole("button", { name: "Clear" }));
+  await pressButton("Clear history");
+  await pressButton("Clear");
   expect(await screen.findByText("Nothing here yet")).toBeOnTheScreen();
   await app.restart({ name: "History" });
 

@@ -4,6 +4,7 @@ import type { Product } from "@api/queries/products";
 
 import type { MemoryApi } from "../../../dev/api/createMemoryApi";
 import { SAMPLE_GTINS } from "../../../dev/api/sampleProducts";
+import { pressButton } from "../../../test/pressButton";
 import { renderApp } from "../../../test/renderApp";
 
 const YOGURT_NAME = "Blueberry yogurt 2.5%, 290 g";
@@ -22,10 +23,6 @@ function updateYogurt(api: MemoryApi, fields: Partial<Product>) {
 
 function renderYogurt(fields: Partial<Product> = {}) {
   return renderProduct(SAMPLE_GTINS.yogurt, { prepare: ({ api }) => updateYogurt(api, fields) });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 async function chooseRegion(name: string) {
@@ -143,6 +140,18 @@ describe("additives", () => {
     await pressButton("E407 Carrageenan, Moderate risk");
 
     expect(await screen.findByText(/^A seaweed extract/)).toBeOnTheScreen();
+  });
+
+  it("closes its sheet when a notification opens another screen", async () => {
+    const app = await renderYogurt();
+    await pressButton("E407 Carrageenan, Moderate risk");
+    await screen.findByText(/^A seaweed extract/);
+
+    act(() => app.phone.sendPushMessage({ text: "See your history", path: "history" }));
+    await pressButton("Open");
+
+    expect(await screen.findByRole("heading", { name: "History" })).toBeOnTheScreen();
+    expect(screen.queryByText(/^A seaweed extract/)).toBeNull();
   });
 
   it("lists a code that the table lacks as not rated", async () => {

@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { createProduct, SAMPLE_GTINS } from "../../../dev/api/sampleProducts";
+import { pressButton } from "../../../test/pressButton";
 import { renderApp } from "../../../test/renderApp";
 
 function renderSearch(options?: Parameters<typeof renderApp>[0]) {
@@ -40,11 +41,11 @@ it("shows the brand, blacklist mark, rating and average price of a result", asyn
 it("lists an opened result as recent once the field is empty", async () => {
   await renderSearch();
   await enterText("kefir");
-  await userEvent.press(await screen.findByRole("button", { name: /^Kefir/ }));
+  await pressButton(/^Kefir/);
   await screen.findByText("Composition");
-  await userEvent.press(screen.getByRole("button", { name: "Back" }));
+  await pressButton("Back");
 
-  await userEvent.press(await screen.findByRole("button", { name: "Clear search" }));
+  await pressButton("Clear search");
 
   expect(await screen.findByText("Recently viewed")).toBeOnTheScreen();
   expect(await screen.findByText("Kefir 1%, 900 ml")).toBeOnTheScreen();
@@ -64,7 +65,7 @@ it("offers every category when the chosen one has no match", async () => {
   await enterText("kefir");
   await userEvent.press(screen.getByRole("radio", { name: "Pets" }));
 
-  await userEvent.press(await screen.findByRole("button", { name: "Search all categories" }));
+  await pressButton("Search all categories");
 
   expect(await screen.findByText("Kefir 1%, 900 ml")).toBeOnTheScreen();
 });
@@ -73,7 +74,7 @@ it("opens Product for a barcode without a match, which shows its blacklist entry
   await renderSearch();
   await enterText(SAMPLE_GTINS.unknownBlacklisted);
 
-  await userEvent.press(await screen.findByRole("button", { name: "Check this barcode" }));
+  await pressButton("Check this barcode");
 
   expect(await screen.findByText("On the watchdog blacklist")).toBeOnTheScreen();
 });

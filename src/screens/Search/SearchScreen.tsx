@@ -29,6 +29,7 @@ export function SearchScreen() {
           label="Search products"
           placeholder="Name, brand or barcode"
           maxLength={MAX_SEARCH_LENGTH}
+          isUpdating={search.query.isPlaceholderData && search.query.isFetching}
           value={text}
           onChangeText={setText}
         />

@@ -7,7 +7,8 @@ import { categories } from "@constants/categories";
 import { spacing } from "@constants/theme";
 import { useLayoutSize } from "@hooks/useLayoutSize";
 
-const LONG_NAME_LENGTH = 48;
+/** Matches a name that is too long, or has a word too long, for the column beside the photo. */
+const WIDE_NAME_PATTERN = /.{49}|\S{15}/;
 
 /** Stops a line from breaking between a number and its unit, as in `450 g`. */
 function attachUnits(name: string): string {
@@ -26,34 +27,39 @@ export function ProductHeader({
   imageUrl,
 }: ProductHeaderProps) {
   const { isLargeText, isNarrow } = useLayoutSize();
-  const isNameLong = name.length > LONG_NAME_LENGTH;
-  const shortNameVariant = isNarrow || isLargeText ? "heading" : "title";
+  const isNameBelowPhoto = isLargeText || WIDE_NAME_PATTERN.test(name);
+  const isCompact = isNameBelowPhoto || isNarrow;
+
+  const nameText = (
+    <AppText variant={isCompact ? "heading" : "title"} weight="bold" role="heading">
+      {attachUnits(name)}
+    </AppText>
+  );
 
   return (
-    <View style={[styles.header, !isLargeText && styles.row, isNameLong && styles.topAligned]}>
-      <ProductImage url={imageUrl} category={category} size={isNarrow || isNameLong ? 96 : 124} />
-      <View style={[styles.texts, !isLargeText && styles.grow]}>
-        {brand !== "" && (
-          <AppText variant="small" weight="medium" color="primary">
-            {brand}
+    <View style={styles.header}>
+      <View style={styles.row}>
+        <ProductImage url={imageUrl} category={category} size={isCompact ? 96 : 124} />
+        <View style={styles.texts}>
+          {brand !== "" && (
+            <AppText variant="small" weight="medium" color="primary">
+              {brand}
+            </AppText>
+          )}
+          {!isNameBelowPhoto && nameText}
+          <AppText variant="caption" color="muted" style={styles.details}>
+            {[manufacturer, categories[category].label].filter(Boolean).join("\n")}
           </AppText>
-        )}
-        <AppText variant={isNameLong ? "body" : shortNameVariant} weight="bold" role="heading">
-          {attachUnits(name)}
-        </AppText>
-        <AppText variant="caption" color="muted" style={styles.details}>
-          {[manufacturer, categories[category].label].filter(Boolean).join("\n")}
-        </AppText>
+        </View>
       </View>
+      {isNameBelowPhoto && nameText}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.lg },
-  row: { flexDirection: "row", alignItems: "center" },
-  topAligned: { alignItems: "flex-start" },
-  texts: { gap: 2, maxWidth: "100%" },
-  grow: { flex: 1 },
+  header: { gap: spacing.md },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
+  texts: { flex: 1, gap: 2 },
   details: { marginTop: 2 },
 });

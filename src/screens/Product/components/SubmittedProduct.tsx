@@ -1,7 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ComponentProps } from "react";
 
 import type { Schemas } from "@api/types";
+import { Button } from "@components/buttons/Button";
 import { Notice } from "@components/feedback/Notice";
 import { BlacklistBanner } from "@components/products/BlacklistBanner";
 
@@ -55,6 +56,12 @@ export function SubmittedProduct({ gtin, status, header, blacklist }: SubmittedP
         onPress={isInQueue ? () => navigation.navigate("PendingChanges") : undefined}
       />
       <BarcodeLabel gtin={gtin} />
+      <Button
+        label="Scan another product"
+        variant="secondary"
+        icon="barcode-scan"
+        onPress={() => navigation.dispatch(StackActions.popTo("Tabs", { screen: "Scan" }))}
+      />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 
 import { createProduct, SAMPLE_GTINS } from "../../../../dev/api/sampleProducts";
+import { pressButton } from "../../../../test/pressButton";
 import { renderApp } from "../../../../test/renderApp";
 
 function renderProduct(gtin: string, options?: Parameters<typeof renderApp>[0]) {
@@ -76,13 +77,13 @@ it("does not repeat a cached Not found when the server cannot confirm it", async
 
 it("shows a submission that is still in the write queue", async () => {
   const app = await renderProduct(SAMPLE_GTINS.unknown, { account: "member" });
-  await userEvent.press(await screen.findByRole("button", { name: "Add product" }));
+  await pressButton("Add product");
   await app.setOffline(true);
 
   await userEvent.paste(await screen.findByLabelText("Name"), "Rye bread");
-  await userEvent.press(screen.getByRole("button", { name: /^Category/ }));
+  await pressButton(/^Category/);
   await userEvent.press(await screen.findByRole("radio", { name: "Bakery" }));
-  await userEvent.press(screen.getByRole("button", { name: "Send for review" }));
+  await pressButton("Send for review");
 
   expect(await screen.findByText("Waiting to be sent")).toBeOnTheScreen();
   expect(screen.getByRole("heading", { name: "Rye bread" })).toBeOnTheScreen();

@@ -4,11 +4,13 @@ import { FlatList, Keyboard } from "react-native";
 
 import type { useProductSearch } from "@api/queries/search";
 import { NextPageFooter } from "@components/queries/NextPageFooter";
+import { ErrorState } from "@components/feedback/ErrorState";
 import { Skeleton, SkeletonRows } from "@components/feedback/Skeleton";
 import { CardGroupItem } from "@components/layout/CardGroup";
 import { screenStyles } from "@components/layout/ScreenFrame";
 import { ProductRow } from "@components/products/ProductRow";
 import { QueryErrorState } from "@components/queries/QueryErrorState";
+import { useIsOnline } from "@hooks/useIsOnline";
 
 type SearchResultsProps = {
   search: ReturnType<typeof useProductSearch>;
@@ -19,6 +21,7 @@ type SearchResultsProps = {
 export function SearchResults({ search, emptyState }: SearchResultsProps) {
   const { query, loadMore } = search;
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const listRef = useRef<FlatList>(null);
   const products = query.data ?? [];
   const firstGtin = products[0]?.id;
@@ -34,6 +37,16 @@ export function SearchResults({ search, emptyState }: SearchResultsProps) {
   }
 
   function renderEmptyContent() {
+    if (query.isLoadingError && !isOnline) {
+      return (
+        <ErrorState
+          icon="cloud-off-outline"
+          title="Search needs a connection"
+          message="Products you’ve already viewed are still in History."
+          onRetry={query.refetch}
+        />
+      );
+    }
     if (query.isLoadingError) return <QueryErrorState query={query} />;
     if (query.data && !query.isPlaceholderData) return emptyState;
     return (
