@@ -15,13 +15,13 @@ const reviewedProductSchema = z.object({
 export type ReviewedProduct = z.infer<typeof reviewedProductSchema>;
 
 // A member has one review per product, so the GTIN identifies it before the server has seen it.
-function getOwnReviewRecordKeys({ product }: { product: ReviewedProduct }) {
-  return [`review:${product.id}`];
+function getOwnReviewRecordKeys(gtin: string) {
+  return [`review:${gtin}`];
 }
 
-function getOwnReviewQueryKeys({ product }: { product: ReviewedProduct }) {
+function getOwnReviewQueryKeys(gtin: string) {
   return [
-    queryKeys.product(product.id),
+    queryKeys.product(gtin),
     queryKeys.account("reviews"),
     queryKeys.account("profile"),
     queryKeys.search,
@@ -37,8 +37,8 @@ export const saveReview = defineWrite({
     purchased: z.boolean(),
   }),
   describe: ({ product }) => ({ icon: "star-outline", title: "Save review", detail: product.name }),
-  getRecordKeys: getOwnReviewRecordKeys,
-  getQueryKeys: getOwnReviewQueryKeys,
+  getRecordKeys: ({ product }) => getOwnReviewRecordKeys(product.id),
+  getQueryKeys: ({ product }) => getOwnReviewQueryKeys(product.id),
   send: ({ product, ...content }, { api }) =>
     api.post("/reviews", { body: { productId: product.id, ...content } }),
 });
@@ -51,8 +51,8 @@ export const deleteReview = defineWrite({
     title: "Delete review",
     detail: product.name,
   }),
-  getRecordKeys: getOwnReviewRecordKeys,
-  getQueryKeys: getOwnReviewQueryKeys,
+  getRecordKeys: ({ product }) => getOwnReviewRecordKeys(product.id),
+  getQueryKeys: ({ product }) => getOwnReviewQueryKeys(product.id),
   send: ({ product }, { api }) =>
     api.delete("/me/reviews/{gtin}", { params: { path: { gtin: product.id } } }),
 });

@@ -34,7 +34,13 @@ export function PhotoField({ uri, onChange }: PhotoFieldProps) {
         </Touchable>
       ) : (
         <Card style={styles.card}>
-          <Image source={uri} alt="Product photo" contentFit="cover" style={styles.preview} />
+          <Image
+            source={uri}
+            accessible
+            accessibilityLabel="Product photo"
+            contentFit="cover"
+            style={styles.preview}
+          />
           <View style={styles.actions}>
             <Button label="Change photo" variant="secondary" size="small" onPress={openSheet} />
             <Button

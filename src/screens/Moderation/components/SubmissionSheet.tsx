@@ -19,7 +19,8 @@ export function SubmissionSheet({ item: { product, imageUrl }, onClose }: Submis
       ) : (
         <Image
           source={api.resolveUrl(imageUrl)}
-          alt="Submitted photo"
+          accessible
+          accessibilityLabel="Submitted photo"
           contentFit="contain"
           style={styles.photo}
         />
