@@ -61,7 +61,6 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.CheckConstraint("amount_minor > 0", name=op.f("ck_price_entries_positive_amount")),
-        sa.ForeignKeyConstraint(["gtin"], ["products.id"], name=op.f("fk_price_entries_gtin")),
         sa.ForeignKeyConstraint(
             ["store_id", "region_id"],
             ["stores.id", "stores.region_id"],

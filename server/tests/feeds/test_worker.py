@@ -10,7 +10,7 @@ from tillfinch.database import db
 from tillfinch.feeds.models import FeedFormat, FeedRun
 from tillfinch.feeds.service import save_feed
 from tillfinch.prices.models import PriceEntry
-from tillfinch.products.models import Product
+from tillfinch.stores.models import Store
 
 SELECT_BLOCKED_STATEMENT = text("""
     SELECT query FROM pg_stat_activity
@@ -57,7 +57,7 @@ def test_worker_killed_mid_feed_leaves_no_partial_prices(
 
     # The lock stalls the run in its last statement, when it has already replaced the first price.
     with db.engine.begin() as connection:
-        connection.execute(select(Product.id).filter_by(id=other_gtin).with_for_update())
+        connection.execute(select(Store.id).filter_by(id=store.id).with_for_update())
         with run_celery(environment, "worker", "--concurrency", "1") as worker:
             blocked_statement = wait_until(lambda: read_scalar(SELECT_BLOCKED_STATEMENT))
             kill_process_group(worker)

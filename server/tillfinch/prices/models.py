@@ -84,7 +84,9 @@ class PriceEntry(Base):
     id: Mapped[UUID] = mapped_column(
         primary_key=True, default=uuid4, server_default=func.gen_random_uuid()
     )
-    gtin: Mapped[str] = mapped_column(GtinColumn, ForeignKey("products.id"))
+    # Products are never deleted. A foreign key would lock, and so rewrite, a catalogue page for
+    # each price that a feed inserts.
+    gtin: Mapped[str] = mapped_column(GtinColumn)
     store_id: Mapped[UUID]
     region_id: Mapped[str]
     amount_minor: Mapped[int] = mapped_column(BigInteger)

@@ -63,14 +63,16 @@ _SELECT_LOWEST = (
     .order_by(_LATEST.c.amount_minor, Store.name_key)
     .limit(1)
 )
+# The planner overestimates the rows of DISTINCT ON and would scan the table for a join to them.
+_LATEST_IDS = func.array(select(_LATEST.c.id).scalar_subquery())
 _SELECT_COMPARISON = (
     select(
         *(PriceEntry.id, PriceEntry.amount_minor, PriceEntry.observed_at, PriceEntry.source),
         *(PriceEntry.order_url, PriceEntry.user_id, PriceEntry.store_id),
         *(Store.name, Store.lat, Store.lng),
     )
-    .join_from(_LATEST, PriceEntry, PriceEntry.id == _LATEST.c.id)
-    .join(Store, Store.id == _LATEST.c.store_id)
+    .join(Store, Store.id == PriceEntry.store_id)
+    .where(PriceEntry.id == any_(_LATEST_IDS))
     .order_by(PriceEntry.amount_minor, Store.name_key)
 )
 _SELECT_STORE_PRICES = select(
@@ -126,15 +128,15 @@ def get_price_comparison(gtin: str, region: str, viewer_id: UUID | None) -> Pric
     rows = db.session.execute(_SELECT_COMPARISON, {"gtin": gtin, **_get_window_parameters(region)})
     items = [
         StorePrice(
-            id=row.id,
-            store=StoreDetail(id=row.store_id, name=row.name, lat=row.lat, lng=row.lng),
-            amount_minor=row.amount_minor,
-            observed_at=row.observed_at,
-            source=row.source,
-            order_url=row.order_url,
-            is_own=viewer_id is not None and row.user_id == viewer_id,
+            id=entry_id,
+            store=StoreDetail(id=store_id, name=name, lat=lat, lng=lng),
+            amount_minor=amount_minor,
+            observed_at=day,
+            source=source,
+            order_url=url,
+            is_own=viewer_id is not None and user_id == viewer_id,
         )
-        for row in rows
+        for entry_id, amount_minor, day, source, url, user_id, store_id, name, lat, lng in rows
     ]
     return PriceComparison(
         average_minor=get_average_prices([gtin], region).get(gtin),
