@@ -1,8 +1,6 @@
 import { z } from "zod";
 
-import { parseAmountMinor } from "@utils/money";
-
-const MAX_AMOUNT_MINOR = 99_999_999_999;
+import { MAX_AMOUNT_MINOR, parseAmountMinor } from "@utils/money";
 
 export const priceFormSchema = z.object({
   amount: z

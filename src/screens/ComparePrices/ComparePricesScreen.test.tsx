@@ -3,6 +3,7 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { createPrice } from "../../../dev/api/prices";
 import { SAMPLE_GTINS } from "../../../dev/api/sampleProducts";
 import { SAMPLE_USERS } from "../../../dev/api/users";
+import { pressButton } from "../../../test/pressButton";
 import { renderApp } from "../../../test/renderApp";
 
 type RenderOptions = Parameters<typeof renderApp>[0];
@@ -73,7 +74,7 @@ describe("the list", () => {
   test("opens an order link in the in-app browser", async () => {
     await renderScreen();
 
-    await userEvent.press(await screen.findByRole("button", { name: "Order from Greenmart" }));
+    await pressButton("Order from Greenmart");
 
     expect(await screen.findByText(/https:\/\/greenmart.example.com\/yogurt/)).toBeOnTheScreen();
   });
@@ -82,7 +83,7 @@ describe("the list", () => {
     await renderScreen();
     await findPriceRow("Greenmart");
 
-    await userEvent.press(screen.getByRole("button", { name: "Change region" }));
+    await pressButton("Change region");
     await userEvent.press(await screen.findByRole("radio", { name: "Yekaterinburg" }));
 
     expect(await screen.findByText("No prices in Yekaterinburg yet")).toBeOnTheScreen();
@@ -96,7 +97,7 @@ describe("the list", () => {
     await screen.findByText("Couldn't load this");
 
     app.faults.clear();
-    await userEvent.press(screen.getByRole("button", { name: "Retry" }));
+    await pressButton("Retry");
 
     expect(await findPriceRow("Greenmart")).toBeOnTheScreen();
   });
@@ -126,7 +127,7 @@ describe("distances", () => {
   test("are hidden when location is denied, and the prices stay", async () => {
     await renderScreen({ prepare: ({ phone }) => phone.setState({ permissionAnswer: "denied" }) });
 
-    await userEvent.press(await screen.findByRole("button", { name: /^Show distances/ }));
+    await pressButton(/^Show distances/);
 
     expect(await screen.findByText("Distances are hidden")).toBeOnTheScreen();
     expect(screen.getByText("Today · Store feed")).toBeOnTheScreen();
@@ -169,8 +170,8 @@ describe("a price's options", () => {
     const priceId = api.records.prices[0]?.id;
 
     await userEvent.press(await findPriceRow("Greenmart"));
-    await userEvent.press(await screen.findByRole("button", { name: /^Report this price/ }));
-    await userEvent.press(await screen.findByRole("button", { name: /price is wrong/i }));
+    await pressButton(/^Report this price/);
+    await pressButton(/price is wrong/i);
 
     await waitFor(() =>
       expect(api.getRequests("POST /prices/{priceId}/flags")).toMatchObject([
@@ -183,7 +184,7 @@ describe("a price's options", () => {
     await renderScreen();
 
     await userEvent.press(await findPriceRow("Greenmart"));
-    await userEvent.press(await screen.findByRole("button", { name: /^Update this price/ }));
+    await pressButton(/^Update this price/);
 
     expect(await screen.findByLabelText("Email")).toBeOnTheScreen();
   });
@@ -205,7 +206,7 @@ describe("a price's options", () => {
     await renderScreen({ account: "member" });
 
     await userEvent.press(await findPriceRow("Fairday"));
-    await userEvent.press(await screen.findByRole("button", { name: /^Update this price/ }));
+    await pressButton(/^Update this price/);
 
     expect(
       await screen.findByRole("button", { name: "Store in Moscow, Fairday" }),

@@ -1,5 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
+import { subDays } from "date-fns";
 import { Controller, useForm } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import type { z } from "zod";
@@ -8,6 +9,7 @@ import { useProduct } from "@api/queries/products";
 import { submitPrice } from "@api/writes/prices";
 import { Button } from "@components/buttons/Button";
 import { useToast } from "@components/feedback/ToastProvider";
+import { DateField } from "@components/forms/DateField";
 import { FormTextField } from "@components/forms/FormTextField";
 import { ScreenFrame } from "@components/layout/ScreenFrame";
 import { ProductHeading } from "@components/products/ProductHeading";
@@ -22,8 +24,10 @@ import { createRecordId } from "@utils/createRecordId";
 import { formatIsoDate } from "@utils/dates";
 
 import { priceFormSchema } from "../priceFormSchema";
-import { DateField } from "./DateField";
 import { StoreField } from "./StoreField";
+
+/** An older price would count towards neither the average nor the comparison. */
+const MAX_AGE_DAYS = 90;
 
 type PriceFormProps = { gtin: string; regionId: string; regionName: string; storeName?: string };
 
@@ -34,9 +38,10 @@ export function PriceForm({ gtin, regionId, regionName, storeName = "" }: PriceF
   const { enqueue } = useWriteQueue();
   const showToast = useToast();
   const isOnline = useIsOnline();
+  const today = new Date();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(priceFormSchema),
-    defaultValues: { amount: "", storeName, observedAt: formatIsoDate(new Date()) },
+    defaultValues: { amount: "", storeName, observedAt: formatIsoDate(today) },
   });
   const { discardSheet, allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
 
@@ -111,7 +116,15 @@ export function PriceForm({ gtin, regionId, regionName, storeName = "" }: PriceF
       <Controller
         control={control}
         name="observedAt"
-        render={({ field }) => <DateField value={field.value} onChange={field.onChange} />}
+        render={({ field }) => (
+          <DateField
+            label="Date"
+            value={field.value}
+            minimumDate={subDays(today, MAX_AGE_DAYS)}
+            maximumDate={today}
+            onChange={field.onChange}
+          />
+        )}
       />
       <AppText variant="caption" color="muted">
         Your name isn’t shown with the price. A second price for the same store and day replaces
