@@ -7,3 +7,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(" · ");
 }
+
+/** Stops a line from breaking between a number and its unit, as in `450 g`. */
+export function attachUnits(name: string): string {
+  return name.replace(/(\d) (?=\S{1,3}(\s|$))/g, "$1\u00A0");
+}

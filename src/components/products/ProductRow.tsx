@@ -9,7 +9,7 @@ import type { Category } from "@constants/categories";
 import { spacing } from "@constants/theme";
 import { useLayoutSize } from "@hooks/useLayoutSize";
 import { useMoney } from "@hooks/useMoney";
-import { formatCount } from "@utils/text";
+import { attachUnits, formatCount } from "@utils/text";
 
 import { ProductImage } from "./ProductImage";
 import { RatingLabel } from "./RatingLabel";
@@ -89,7 +89,7 @@ function RowLayout(props: RowLayoutProps) {
       {!isLargeText && <ProductImage url={imageUrl} category={category} size={64} />}
       <View style={styles.texts}>
         <AppText weight="semibold" numberOfLines={3} style={styles.title}>
-          {title}
+          {attachUnits(title)}
         </AppText>
         <View style={styles.line}>
           {subtitle !== "" && (

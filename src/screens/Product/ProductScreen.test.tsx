@@ -148,7 +148,7 @@ describe("additives", () => {
     await screen.findByText(/^A seaweed extract/);
 
     act(() => app.phone.sendPushMessage({ text: "See your history", path: "history" }));
-    await pressButton("Open");
+    await pressButton("View");
 
     expect(await screen.findByRole("heading", { name: "History" })).toBeOnTheScreen();
     expect(screen.queryByText(/^A seaweed extract/)).toBeNull();

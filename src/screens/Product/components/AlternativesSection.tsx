@@ -12,6 +12,7 @@ import { AppText } from "@components/typography/AppText";
 import { SectionHeading } from "@components/typography/SectionHeading";
 import { spacing } from "@constants/theme";
 import { useMoney } from "@hooks/useMoney";
+import { attachUnits } from "@utils/text";
 
 /** Leaves the edge of a third card in view on a common phone. */
 const CARD_WIDTH = 168;
@@ -74,7 +75,7 @@ function AlternativeCard({ product, reason }: Schemas["Alternative"]) {
         </View>
         <View style={styles.names}>
           <AppText variant="small" weight="medium" numberOfLines={3}>
-            {product.name}
+            {attachUnits(product.name)}
           </AppText>
           <AppText variant="caption" color="muted" numberOfLines={1}>
             {product.brand}

@@ -6,14 +6,10 @@ import { AppText } from "@components/typography/AppText";
 import { categories } from "@constants/categories";
 import { spacing } from "@constants/theme";
 import { useLayoutSize } from "@hooks/useLayoutSize";
+import { attachUnits } from "@utils/text";
 
 /** Matches a name that is too long, or has a word too long, for the column beside the photo. */
 const WIDE_NAME_PATTERN = /.{49}|\S{15}/;
-
-/** Stops a line from breaking between a number and its unit, as in `450 g`. */
-function attachUnits(name: string): string {
-  return name.replace(/(\d) (?=\S{1,3}(\s|$))/g, "$1\u00A0");
-}
 
 type ProductHeaderProps = Pick<Product, "name" | "brand" | "category" | "imageUrl"> & {
   manufacturer?: string;
