@@ -5,7 +5,7 @@ import type { deleteReview, ReviewedProduct, saveReview, thankReview } from "@ap
 import type { PendingWrite } from "@hooks/usePendingWrites";
 import { removeDuplicates } from "@utils/removeDuplicates";
 
-export type Review = Schemas["ReviewDetail"] & { isPending?: boolean; isThanksPending?: boolean };
+export type Review = Schemas["ReviewDetail"] & { isPending?: boolean; isReactionPending?: boolean };
 export type OwnReview = { review: Review; product: ReviewedProduct };
 export type ReviewAuthorship = Pick<Review, "userId" | "author">;
 
@@ -69,15 +69,16 @@ export function overlayOwnReviews(
 
 export function overlayReactions(review: Review, writes: ReactionWrite[]): Review {
   return writes.reduce((current, write) => {
+    const isReactionPending = current.isReactionPending || write.isPending;
     if (write.type === "flag.add") {
       const isTarget = write.payload.kind === "review" && write.payload.id === current.id;
-      return isTarget ? { ...current, isReported: true } : current;
+      return isTarget ? { ...current, isReported: true, isReactionPending } : current;
     }
     if (write.payload.reviewId !== current.id || current.isThanked) return current;
     return {
       ...current,
       isThanked: true,
-      isThanksPending: write.isPending,
+      isReactionPending,
       thanksCount: current.thanksCount + 1,
     };
   }, review);

@@ -1,5 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { Controller, useForm } from "react-hook-form";
+import { Controller, useForm, type FieldErrors } from "react-hook-form";
+import { Keyboard } from "react-native";
 
 import { Button } from "@components/buttons/Button";
 import { Notice } from "@components/feedback/Notice";
@@ -13,6 +14,11 @@ import { CategoryField } from "./components/CategoryField";
 import { PhotoField } from "./components/PhotoField";
 import { useSubmitProduct } from "./hooks/useSubmitProduct";
 import { productFormSchema, type ProductFormValues } from "./productFormSchema";
+
+/** An invalid text field takes the focus. The category's error could be behind the keyboard. */
+function revealCategoryError({ name, brand }: FieldErrors) {
+  if (!name && !brand) Keyboard.dismiss();
+}
 
 export function AddProductScreen({ navigation, route }: RootScreenProps<"AddProduct">) {
   const { gtin } = route.params;
@@ -40,7 +46,7 @@ export function AddProductScreen({ navigation, route }: RootScreenProps<"AddProd
         <Button
           label="Send for review"
           isLoading={formState.isSubmitting}
-          onPress={handleSubmit(saveForm)}
+          onPress={handleSubmit(saveForm, revealCategoryError)}
         />
       }
     >

@@ -23,7 +23,7 @@ it("shows a price beside its average", async () => {
   const card = await findCard(PRICE_CARD);
 
   expect(await card.findByText(/^899\.00\s₽ at Basket Lane$/)).toBeOnTheScreen();
-  expect(card.getByText(/average 89\.90\s₽$/)).toBeOnTheScreen();
+  expect(card.getByText(/^Average 89\.90\s₽/)).toBeOnTheScreen();
 });
 
 it("shows a review with its author and the reasons for its reports", async () => {

@@ -115,6 +115,14 @@ it("keeps typed text when the earlier review arrives late", async () => {
   expect(getTextField()).toHaveDisplayValue("New thoughts");
 });
 
+it("closes without a question when nothing was changed", async () => {
+  await openEditor(SAMPLE_GTINS.milk);
+
+  await pressButton("Back");
+
+  expect(await screen.findByRole("button", { name: "Edit review" })).toBeOnTheScreen();
+});
+
 it("warns when it cannot check for an earlier review", async () => {
   await openEditor(SAMPLE_GTINS.bare, {
     prepare: ({ faults }) =>

@@ -38,8 +38,7 @@ export function ReviewEditorScreen({ navigation, route }: RootScreenProps<"Revie
     },
     resetOptions: { keepDirtyValues: true },
   });
-  const hasChanges = Object.keys(formState.dirtyFields).length > 0;
-  const { discardSheet, allowLeaving } = useUnsavedChangesGuard(hasChanges);
+  const { discardSheet, allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
   const title = review ? "Edit review" : "Rate & review";
 
   if (!product || isLoading) {

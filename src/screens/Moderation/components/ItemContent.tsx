@@ -50,16 +50,14 @@ function PriceContent({ item, price }: ItemProps & { price: Schemas["ModeratedPr
     <>
       <ProductHeading
         title={`${formatMoney(amountMinor)} at ${storeName}`}
-        subtitle={joinDetails(
-          product.name,
-          averageMinor === null ? "no average yet" : `average ${formatMoney(averageMinor)}`,
-        )}
+        subtitle={product.name}
         imageUrl={product.thumbnailUrl}
         category={product.category}
         imageSize={IMAGE_SIZE}
       />
       <AppText variant="caption" color="muted">
         {joinDetails(
+          averageMinor === null ? "No average yet" : `Average ${formatMoney(averageMinor)}`,
           source === "feed" ? "Store feed" : (authorName ?? UNKNOWN_AUTHOR_NAME),
           formatRelativeDate(observedAt),
         )}

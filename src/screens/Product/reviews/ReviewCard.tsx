@@ -72,8 +72,8 @@ function OwnReviewMenuOfProduct({ gtin }: { gtin: string }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  titles: { flex: 1 },
+  header: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md },
+  titles: { flex: 1, gap: 2 },
   nameRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
   name: { flexShrink: 1 },
   menu: { marginHorizontal: -spacing.sm },

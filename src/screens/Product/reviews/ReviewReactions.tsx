@@ -33,7 +33,7 @@ export function ReviewReactions({ review, authorName }: { review: Review; author
         disabled={isThanked}
         onPress={() => runAsMember(sendThanks)}
       />
-      {review.isThanksPending && <PendingBadge />}
+      {review.isReactionPending && <PendingBadge />}
       {review.isReported && <Badge label="Reported" tone="neutral" icon="flag-outline" />}
     </View>
   );
@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
     marginVertical: -spacing.xs,
   },
 });
