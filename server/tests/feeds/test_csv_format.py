@@ -44,6 +44,7 @@ def test_cell_may_hold_several_barcodes(run_csv, list_amounts, gtin, other_gtin)
     [
         ("{gtin},$10,", "other_currency"),
         ("{gtin},1.234,", "invalid_price"),
+        ("{gtin},#REF!,", "invalid_price"),
         ("{gtin},10,no", "unavailable"),
         ("4.69E+12,10,", "invalid_barcode"),
         ("{gtin},89,90,yes", "malformed"),

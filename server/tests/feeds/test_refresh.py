@@ -100,6 +100,14 @@ def test_absent_offer_leaves_the_comparison_and_stays_in_the_history(
     assert (list_amounts(gtin), list_history()) == ([], [1000])
 
 
+def test_feed_whose_offers_are_all_unavailable_succeeds(run_price, run_feed, list_amounts, gtin):
+    run_price("10")
+
+    run = run_feed(build_yml(build_offer(gtin, attributes='available="false"')))
+
+    assert (run.error, list_amounts(gtin)) == (None, [])
+
+
 def test_offer_that_returns_is_listed_again(run_price, run_feed, list_amounts, gtin, other_gtin):
     run_price("10")
     run_feed(build_yml(build_offer(other_gtin)))

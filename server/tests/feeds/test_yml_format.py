@@ -43,6 +43,12 @@ def test_does_not_load_a_dtd_or_an_external_entity(run_feed, gtin, other_gtin, t
     assert run.skipped_offers["invalid_price"]["count"] == 2
 
 
+def test_category_inside_an_offer_does_not_affect_its_fields(run_feed, list_amounts, gtin):
+    run_feed(build_yml(build_offer(gtin, "10", children="<category>Dairy</category>")))
+
+    assert list_amounts(gtin) == [1000]
+
+
 def test_offer_with_several_barcodes_prices_each_product(run_feed, list_amounts, gtin, other_gtin):
     children = f"<barcode>n/a, {other_gtin}</barcode>"
 

@@ -1,4 +1,3 @@
-import codecs
 from pathlib import Path
 
 import click
@@ -97,7 +96,7 @@ def _validate_encoding(encoding: str, feed_format: FeedFormat) -> None:
     if feed_format is not FeedFormat.CSV:
         raise click.BadParameter("a YML feed declares its own encoding", param_hint="--encoding")
     try:
-        codecs.lookup(encoding)
+        "".encode(encoding)
     except LookupError as error:
         raise click.BadParameter(str(error), param_hint="--encoding") from error
 

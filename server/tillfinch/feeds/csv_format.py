@@ -18,7 +18,10 @@ _COLUMNS = (
     Column("url", aliases=("order url", "link", "ссылка")),
 )
 # A spreadsheet's currency format puts a symbol or a code before or after the number.
-_CURRENCY_MARK = re.compile(r"[₽$€£₸]|(?<![a-z])[a-z]{3}(?![a-z])|руб\.?|р\.?$", re.IGNORECASE)
+_MARK_PATTERN = r"(?:[₽$€£₸]|[a-z]{3}|руб\.?|р\.?)"
+_CURRENCY_MARK = re.compile(
+    rf"^{_MARK_PATTERN}\s*(?=[0-9])|(?<=[0-9])\s*{_MARK_PATTERN}$", re.IGNORECASE
+)
 # Only a separator between two whole barcodes splits a cell; `4,600,000,000,015` is one number.
 _BARCODE_SEPARATOR = re.compile(r"(?<=[0-9]{8})[,;|\s]+(?=[0-9]{8})")
 
@@ -34,7 +37,7 @@ def read_csv_offers(stream: IO[bytes], encoding: str) -> Iterator[RawOffer]:
 def _read_offer(row: Row) -> RawOffer:
     price, currency = row.get_text("price"), row.get_text("currency")
     if currency_mark := _CURRENCY_MARK.search(price):
-        price, currency = price.replace(currency_mark[0], "").strip(), currency_mark[0]
+        price, currency = price.replace(currency_mark[0], ""), currency_mark[0].strip()
     return RawOffer(
         line_number=row.line_number,
         barcodes=list(filter(None, _BARCODE_SEPARATOR.split(row.get_text("gtin")))),

@@ -13,6 +13,7 @@ from tillfinch.feeds.csv_format import read_csv_offers
 from tillfinch.feeds.errors import FeedError
 from tillfinch.feeds.merging import merge_offered_prices
 from tillfinch.feeds.models import Feed, FeedFormat, FeedRun
+from tillfinch.feeds.offers import SkipReason
 from tillfinch.feeds.sources import open_feed
 from tillfinch.feeds.staging import OfferCounts, drop_staging_tables, stage_offers
 from tillfinch.feeds.yml_format import read_yml_offers
@@ -63,7 +64,8 @@ def _import_feed(feed: Feed, counts: OfferCounts) -> None:
         stage_offers(offers, currency, counts)
     if counts.offer_count == 0:
         raise FeedError("the feed lists no offers")
-    if counts.accepted_count == 0:
+    is_sold_out = set(counts.skipped_offers) == {SkipReason.UNAVAILABLE}
+    if counts.accepted_count == 0 and not is_sold_out:
         raise FeedError("every offer was skipped")
     if may_be_truncated:
         _check_offer_count(feed, counts.offer_count)

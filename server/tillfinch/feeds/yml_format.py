@@ -33,8 +33,11 @@ def read_yml_offers(stream: IO[bytes]) -> Iterator[RawOffer]:
             tag = _get_local_name(element)
             if tag == "offer":
                 yield _read_offer(element, shop_currency)
+            elif next(element.iterancestors("{*}offer"), None) is not None:
+                # Freeing it would delete the fields before it in an offer that is not read yet.
+                continue
             elif tag == "currency" and element.get("rate") == "1":
-                shop_currency = element.get("id", "")
+                shop_currency = shop_currency or element.get("id", "")
             _free_element(element)
     except etree.XMLSyntaxError as error:
         raise FeedError(f"the XML is truncated or malformed: {error.msg}") from error
