@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0006"
 down_revision = "0005"
@@ -52,6 +53,12 @@ def upgrade() -> None:
         ),
         sa.Column("fetch_deadline", sa.DateTime(timezone=True), nullable=True),
         sa.Column("item_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column(
+            "category_amounts",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
         sa.Column("photo_file_name", sa.Text(), nullable=True),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint(

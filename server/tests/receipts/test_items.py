@@ -129,6 +129,17 @@ def test_a_picked_product_is_remembered_for_that_store_only(
     assert (get_items(member_client, later_url)[0]["productId"] == product.id) is is_linked
 
 
+def test_a_pick_made_before_the_store_had_a_name_is_remembered(
+    member_client, create_fetched_receipt
+):
+    product = ProductFactory()
+    create_receipt(member_client, items=[{"name": "Kefir", "product": product}])
+
+    later_url = create_fetched_receipt(build_line("Kefir"), storeName="Greenmart")
+
+    assert get_items(member_client, later_url)[0]["productId"] == product.id
+
+
 def test_picking_a_product_replaces_the_category(member_client):
     receipt_url = create_receipt(member_client, items=[{"category": "pets"}])
 

@@ -6,7 +6,7 @@ from hypothesis import strategies as st
 from sqlalchemy import text
 
 from tests.factories import UserFactory
-from tests.receipts.factories import create_receipt
+from tests.receipts.factories import add_item, create_receipt
 from tillfinch.database import db
 from tillfinch.receipts.spending import get_spending, list_month_totals
 
@@ -75,6 +75,16 @@ def test_a_discount_is_prorated_over_the_categories(member_client):
     create_receipt(member_client, totalMinor=900, items=items)
 
     assert get_shares(request_spending(member_client)) == [("pets", 540, 60), ("baby", 360, 40)]
+
+
+def test_a_corrected_category_moves_the_amount(member_client):
+    item_url = add_item(
+        member_client, create_receipt(member_client), sumMinor=30000, category="pets"
+    )
+
+    member_client.patch(item_url, json={"category": "baby"})
+
+    assert get_shares(request_spending(member_client)) == [("baby", 30000, 100)]
 
 
 def test_deleted_receipts_and_other_members_are_not_counted(member_client, create_client):

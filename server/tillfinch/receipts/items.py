@@ -1,5 +1,6 @@
 """Changes to the items of a receipt. The caller holds the receipt's row lock."""
 
+from collections import Counter
 from collections.abc import Sequence
 from decimal import Decimal
 from uuid import UUID
@@ -60,7 +61,7 @@ def update_item(receipt: Receipt, item_id: UUID, update: ReceiptItemUpdate, user
         item.qty = update.qty or item.qty
         item.sum_minor = item.sum_minor if update.sum_minor is None else update.sum_minor
         item.price_minor = _calculate_unit_price(item.sum_minor, item.qty)
-        _set_items(receipt, receipt.items)
+    _set_items(receipt, receipt.items)
     commit_receipt(receipt)
 
 
@@ -124,8 +125,11 @@ def _calculate_unit_price(sum_minor: int, quantity: Decimal) -> int:
 def _set_items(receipt: Receipt, items: Sequence[ReceiptItem]) -> None:
     """Replace the items, and update every stored value that derives from them."""
     spent_amounts = prorate_item_sums(receipt.total_minor, [item.sum_minor for item in items])
+    category_amounts: Counter[str] = Counter()
     for position, (item, spent_minor) in enumerate(zip(items, spent_amounts, strict=True)):
         item.position = position
         item.spent_minor = spent_minor
+        category_amounts[item.category] += spent_minor
     receipt.items = list(items)
     receipt.item_count = len(items)
+    receipt.category_amounts = dict(category_amounts)

@@ -15,6 +15,7 @@ from sqlalchemy import (
     UniqueConstraint,
     text,
 )
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tillfinch.categories import Category
@@ -63,6 +64,8 @@ class Receipt(Base):
     fetch_failure: Mapped[FetchFailure | None]
     fetch_deadline: Mapped[datetime | None]
     item_count: Mapped[int] = mapped_column(server_default="0")
+    # The items' `spent_minor` summed by category, so that a month's spending reads no item.
+    category_amounts: Mapped[dict[str, int]] = mapped_column(JSONB, server_default="{}")
     photo_file_name: Mapped[str | None]
     # Set while the deletion can still be undone.
     deleted_at: Mapped[datetime | None]

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, inspect, select
+from sqlalchemy import ColumnElement, and_, delete, inspect, select
 from sqlalchemy.dialects.postgresql import insert
 
 from tillfinch.categories import Category
@@ -19,14 +19,23 @@ from tillfinch.receipts.models import (
 )
 from tillfinch.stores.names import get_store_name_key
 
+# Unicode normalization can lengthen a name past the size limit of an index entry.
+MAX_KEY_LENGTH = 256
+
 
 def _get_name_key(item: ReceiptItem) -> str:
     # Tills vary an item name's case and padding, as people do a store's.
-    return get_store_name_key(item.name)
+    return get_store_name_key(item.name)[:MAX_KEY_LENGTH]
 
 
 def _get_store_key(receipt: Receipt) -> str:
-    return get_store_name_key(receipt.store_name or receipt.fiscal_drive)
+    return get_store_name_key(receipt.store_name or receipt.fiscal_drive)[:MAX_KEY_LENGTH]
+
+
+def _is_link_for_store(receipt: Receipt) -> ColumnElement[bool]:
+    """A pick that was made before the store had a name is kept under its fiscal drive."""
+    store_keys = (_get_store_key(receipt), receipt.fiscal_drive)
+    return and_(ProductLink.user_id == receipt.user_id, ProductLink.store_key.in_(store_keys))
 
 
 def _upsert_row(model: type[Base], **values: object) -> None:
@@ -80,8 +89,8 @@ def link_product(receipt: Receipt, item: ReceiptItem, product: Product) -> None:
 def unlink_product(receipt: Receipt, item: ReceiptItem) -> None:
     item.gtin = None
     db.session.execute(
-        delete(ProductLink).filter_by(
-            user_id=receipt.user_id, store_key=_get_store_key(receipt), name_key=_get_name_key(item)
+        delete(ProductLink).where(
+            _is_link_for_store(receipt), ProductLink.name_key == _get_name_key(item)
         )
     )
 
@@ -102,8 +111,9 @@ def classify_items(receipt: Receipt, items: Sequence[ReceiptItem]) -> None:
     name_keys = [_get_name_key(item) for item in items]
     links = db.session.scalars(
         select(ProductLink)
-        .filter_by(user_id=receipt.user_id, store_key=_get_store_key(receipt))
-        .where(ProductLink.name_key.in_(name_keys))
+        .where(_is_link_for_store(receipt), ProductLink.name_key.in_(name_keys))
+        # The pick under the store's name is the later one, so it comes last and wins.
+        .order_by(ProductLink.store_key != receipt.fiscal_drive)
     )
     gtin_by_name_key = {link.name_key: link.gtin for link in links}
     corrections = db.session.scalars(

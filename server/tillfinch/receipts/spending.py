@@ -4,8 +4,16 @@ from collections import Counter
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ColumnElement, and_, cast, func, null, select, true
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    SQLColumnExpression,
+    and_,
+    cast,
+    func,
+    null,
+    select,
+)
 
 from tillfinch.categories import Category
 from tillfinch.database import db
@@ -40,37 +48,28 @@ def _is_owned_by(user_id: UUID) -> ColumnElement[bool]:
 
 
 def _sum_amounts(
-    column: InstrumentedAttribute[int], *conditions: ColumnElement[bool]
+    column: SQLColumnExpression[int], *conditions: ColumnElement[bool]
 ) -> ColumnElement[int]:
     return cast(func.coalesce(func.sum(column).filter(*conditions), 0), BigInteger)
 
 
+_SELECT_TOTALS = select(
+    func.count(),
+    _sum_amounts(Receipt.total_minor, IS_PURCHASE),
+    _sum_amounts(Receipt.total_minor, Receipt.op_type == REFUND_OP_TYPE),
+    *(
+        _sum_amounts(cast(Receipt.category_amounts[category.value], BigInteger), IS_PURCHASE)
+        for category in Category
+    ),
+)
+
+
 def get_spending(user_id: UUID, month: str, today: date) -> Spending:
-    in_month = and_(_is_owned_by(user_id), is_purchased_in(month))
-    receipt_totals = (
-        select(
-            func.count().label("receipt_count"),
-            _sum_amounts(Receipt.total_minor, IS_PURCHASE).label("total_minor"),
-            _sum_amounts(Receipt.total_minor, Receipt.op_type == REFUND_OP_TYPE).label(
-                "refund_minor"
-            ),
-        )
-        .where(in_month)
-        .subquery()
-    )
-    item_totals = (
-        select(ReceiptItem.category, _sum_amounts(ReceiptItem.spent_minor).label("amount_minor"))
-        .join(Receipt)
-        .where(in_month, IS_PURCHASE)
-        .group_by(ReceiptItem.category)
-        .subquery()
-    )
     # One statement reads one snapshot, so the categories agree with the total during a write.
-    rows = db.session.execute(
-        select(receipt_totals, item_totals).outerjoin_from(receipt_totals, item_totals, true())
-    ).all()
-    receipt_count, total_minor, refund_minor = rows[0][:3]
-    item_amounts = {row.category: row.amount_minor for row in rows if row.category}
+    receipt_count, total_minor, refund_minor, *amounts = db.session.execute(
+        _SELECT_TOTALS.where(_is_owned_by(user_id), is_purchased_in(month))
+    ).one()
+    item_amounts = dict(zip(Category, amounts, strict=True))
     return Spending(
         month=month,
         total_minor=total_minor,
