@@ -78,7 +78,7 @@ export function BrowserScreen({ navigation, route }: RootScreenProps<"Browser">)
             <ErrorState
               icon="web-off"
               title="The page didn’t load"
-              message={`Check your connection. If it’s fine, ${host} may be down.`}
+              message="Check your connection. If it’s fine, the site may be down."
               onRetry={reloadPage}
             />
           </ScrollView>

@@ -3,6 +3,7 @@ import { FlatList, View } from "react-native";
 
 import { usePriceComparison, type StorePrice } from "@api/queries/prices";
 import { Button } from "@components/buttons/Button";
+import { Chip } from "@components/buttons/Chip";
 import { Skeleton, SkeletonRows } from "@components/feedback/Skeleton";
 import { CardGroupItem } from "@components/layout/CardGroup";
 import { ScreenFrame, screenStyles } from "@components/layout/ScreenFrame";
@@ -17,7 +18,7 @@ import { useWatchProduct } from "@hooks/useWatchProduct";
 import type { RootScreenProps } from "@navigation/routes";
 
 import { ComparisonHeading } from "./components/ComparisonHeading";
-import { DistancePrompt } from "./components/DistancePrompt";
+import { LocationNotice } from "./components/LocationNotice";
 import { NoPricesState } from "./components/NoPricesState";
 import { PendingPrices } from "./components/PendingPrices";
 import { PriceOptionsSheet } from "./components/PriceOptionsSheet";
@@ -37,6 +38,7 @@ export function ComparePricesScreen({ navigation, route }: RootScreenProps<"Comp
 
   const prices = query.data?.items ?? [];
   const averageMinor = query.data?.averageMinor ?? null;
+  const hasLocatedStore = prices.some(({ store }) => store.lat !== null);
   // A lone price is not the cheapest of anything.
   const cheapestPrice = prices.length > 1 ? prices[0] : undefined;
   const otherPrices = cheapestPrice ? prices.slice(1) : prices;
@@ -79,6 +81,15 @@ export function ComparePricesScreen({ navigation, route }: RootScreenProps<"Comp
         ListHeaderComponent={
           <View style={styles.header}>
             <ComparisonHeading gtin={gtin} comparison={query.data} />
+            {hasLocatedStore && location.permission === "undetermined" && (
+              <View style={styles.locationPrompt}>
+                <Chip
+                  icon="navigation-variant-outline"
+                  label="Show distances"
+                  onPress={location.requestPermission}
+                />
+              </View>
+            )}
             {priceWrites.length > 0 && <PendingPrices writes={priceWrites} />}
             {cheapestPrice && <View style={styles.cheapestCard}>{renderPrice(cheapestPrice)}</View>}
           </View>
@@ -99,11 +110,9 @@ export function ComparePricesScreen({ navigation, route }: RootScreenProps<"Comp
         ListFooterComponent={
           prices.length > 0 ? (
             <View style={styles.footer}>
-              {prices.some(({ store }) => store.lat !== null) && (
-                <DistancePrompt location={location} />
-              )}
+              {hasLocatedStore && <LocationNotice location={location} />}
               <AppText variant="caption" color="muted" align="center">
-                Each store’s latest price in 90 days. Tap one to update or report it.
+                Tap a price to update or report it.
               </AppText>
             </View>
           ) : null
@@ -116,6 +125,7 @@ export function ComparePricesScreen({ navigation, route }: RootScreenProps<"Comp
 
 const useStyles = createThemedStyles((colors) => ({
   header: { gap: spacing.md, paddingBottom: spacing.md },
+  locationPrompt: { marginVertical: -spacing.xs },
   cheapestCard: {
     borderWidth: 2,
     borderRadius: radii.card,

@@ -85,7 +85,6 @@ export function PriceForm({ gtin, regionId, regionName, storeName = "" }: PriceF
         control={control}
         name="amount"
         label="Price"
-        placeholder="0.00"
         inputMode="decimal"
         autoFocus
         hint={

@@ -37,7 +37,7 @@ export function ComparisonHeading({ gtin, comparison }: ComparisonHeadingProps) 
               ? "Your price is being checked"
               : `${flaggedCount} of your prices are being checked`
           }
-          message="Others will see it once a moderator approves it."
+          message="Prices appear once they’re approved."
         />
       )}
     </>

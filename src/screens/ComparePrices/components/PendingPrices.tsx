@@ -1,14 +1,19 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import type { PriceWrite } from "@api/queries/prices";
 import { Badge, PendingBadge } from "@components/feedback/Badge";
 import { CardGroup } from "@components/layout/CardGroup";
-import { spacing } from "@constants/theme";
 import { useMoney } from "@hooks/useMoney";
 import { formatRelativeDate } from "@utils/dates";
 import { joinDetails } from "@utils/text";
 
-import { PRICE_TEXT_INSET, PriceLine } from "./PriceLine";
+import { PriceLine } from "./PriceLine";
+
+const STATUS_BADGES = {
+  pending: <PendingBadge />,
+  failed: <Badge label="Not sent" tone="danger" icon="alert-circle" />,
+  sent: <Badge label="Sent" icon="check" />,
+};
 
 /** The member's queued prices. They stay out of the ranking, since the server may flag them. */
 export function PendingPrices({ writes }: { writes: PriceWrite[] }) {
@@ -22,18 +27,10 @@ export function PendingPrices({ writes }: { writes: PriceWrite[] }) {
             storeName={payload.storeName}
             amount={formatMoney(payload.amountMinor)}
             details={joinDetails(formatRelativeDate(payload.observedAt), "You")}
+            badge={STATUS_BADGES[status]}
           />
-          <View style={styles.status}>
-            {status === "pending" && <PendingBadge />}
-            {status === "failed" && <Badge label="Not sent" tone="danger" icon="alert-circle" />}
-            {status === "sent" && <Badge label="Sent" icon="check" />}
-          </View>
         </View>
       ))}
     </CardGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  status: { paddingLeft: PRICE_TEXT_INSET, paddingRight: spacing.lg, paddingBottom: spacing.md },
-});

@@ -1,30 +1,49 @@
-import { StyleSheet, View } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet, View, type StyleProp, type TextStyle } from "react-native";
 
 import { Avatar } from "@components/media/Avatar";
 import { AppText } from "@components/typography/AppText";
 import { spacing, type Tone } from "@constants/theme";
+import { useLayoutSize } from "@hooks/useLayoutSize";
 
 const AVATAR_SIZE = 40;
 
-/** The offset of the text from the card's edge, for content that lines up beneath it. */
+/** The offset of the text from the card's edge while the avatar is shown. */
 export const PRICE_TEXT_INSET = spacing.lg + AVATAR_SIZE + spacing.md;
 
-type PriceLineProps = { storeName: string; amount: string; details: string; tone?: Tone };
+type PriceLineProps = {
+  storeName: string;
+  amount: string;
+  details: string;
+  detailsStyle?: StyleProp<TextStyle>;
+  badge?: ReactNode;
+  tone?: Tone;
+};
 
-export function PriceLine({ storeName, amount, details, tone }: PriceLineProps) {
+/** The avatar is left out where space is short, and large text puts the amount on its own line. */
+export function PriceLine({
+  storeName,
+  amount,
+  details,
+  detailsStyle,
+  badge,
+  tone,
+}: PriceLineProps) {
+  const { isLargeText, isNarrow } = useLayoutSize();
   return (
     <View style={styles.line}>
-      <Avatar name={storeName} tone={tone} size={AVATAR_SIZE} />
-      <View style={styles.texts}>
-        <View style={styles.titles}>
-          <AppText weight="semibold" style={styles.storeName}>
+      {!isLargeText && !isNarrow && <Avatar name={storeName} tone={tone} size={AVATAR_SIZE} />}
+      <View style={styles.fill}>
+        <View style={!isLargeText && styles.titleRow}>
+          <AppText weight="semibold" style={!isLargeText && styles.fill}>
             {storeName}
           </AppText>
           <AppText variant="heading">{amount}</AppText>
         </View>
-        <AppText variant="small" color="muted">
+        <AppText variant="small" color="muted" style={detailsStyle}>
           {details}
         </AppText>
+        {badge ? <View style={styles.badge}>{badge}</View> : null}
       </View>
     </View>
   );
@@ -33,17 +52,11 @@ export function PriceLine({ storeName, amount, details, tone }: PriceLineProps) 
 const styles = StyleSheet.create({
   line: {
     flexDirection: "row",
-    alignItems: "center",
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  texts: { flex: 1 },
-  titles: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    columnGap: spacing.sm,
-  },
-  storeName: { flexShrink: 1 },
+  fill: { flex: 1, minWidth: 0 },
+  titleRow: { flexDirection: "row", gap: spacing.sm },
+  badge: { marginTop: 10 },
 });

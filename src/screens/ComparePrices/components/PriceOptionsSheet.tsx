@@ -15,13 +15,13 @@ type Action = "update" | "report";
 const UPDATE_OPTION: Option<Action> = {
   value: "update",
   label: "Update this price",
-  description: "It costs something else now",
+  description: "You saw a different price",
   icon: "tag-edit-outline",
 };
 const REPORT_OPTION: Option<Action> = {
   value: "report",
   label: "Report this price",
-  description: "It looks false",
+  description: "It looks wrong or made up",
   icon: "flag-outline",
 };
 

@@ -7,6 +7,7 @@ import { Touchable } from "@components/buttons/Touchable";
 import { Badge } from "@components/feedback/Badge";
 import { spacing } from "@constants/theme";
 import type { Coordinates } from "@device/types";
+import { useLayoutSize } from "@hooks/useLayoutSize";
 import { useMoney } from "@hooks/useMoney";
 import { StoreBenefits } from "@screens/Wallet/components/StoreBenefits";
 
@@ -23,39 +24,57 @@ type PriceRowProps = {
 export function PriceRow({ price, origin, badgeLabel, onPress }: PriceRowProps) {
   const navigation = useNavigation();
   const { formatMoney } = useMoney();
+  const { isLargeText, isNarrow } = useLayoutSize();
   const { store, orderUrl } = price;
   const amount = formatMoney(price.amountMinor);
   const details = describePrice(price, origin);
 
+  const orderButton = orderUrl !== null && (
+    <Button
+      variant="text"
+      size="small"
+      label="Order"
+      aria-label={`Order from ${store.name}`}
+      trailingIcon="open-in-new"
+      onPress={() => navigation.navigate("Browser", { url: orderUrl })}
+      style={!isLargeText && styles.orderButtonUnderAmount}
+    />
+  );
+
   return (
     <View>
       <Touchable
-        label={`${store.name}, ${amount}, ${details}`}
+        label={[store.name, amount, details, badgeLabel].filter(Boolean).join(", ")}
         accessibilityHint="Opens the options for this price"
         onPress={() => onPress(price)}
       >
-        <PriceLine storeName={store.name} amount={amount} details={details} />
+        <PriceLine
+          storeName={store.name}
+          amount={amount}
+          details={details}
+          detailsStyle={orderButton && !isLargeText && styles.detailsBesideOrderButton}
+          badge={badgeLabel && <Badge label={badgeLabel} />}
+        />
       </Touchable>
-      <View style={styles.extras}>
-        {badgeLabel !== undefined && <Badge label={badgeLabel} style={styles.badge} />}
+      {!isLargeText && orderButton}
+      <View
+        style={[
+          styles.extras,
+          !isLargeText && !isNarrow && styles.extrasBesideAvatar,
+          isLargeText && styles.largeExtras,
+        ]}
+      >
         <StoreBenefits storeName={store.name} />
-        {orderUrl !== null && (
-          <Button
-            variant="text"
-            size="small"
-            label="Order"
-            aria-label={`Order from ${store.name}`}
-            trailingIcon="open-in-new"
-            onPress={() => navigation.navigate("Browser", { url: orderUrl })}
-            style={styles.orderButton}
-          />
-        )}
+        {isLargeText && orderButton}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // A button cannot be nested in the row's own, so it is laid over it.
+  orderButtonUnderAmount: { position: "absolute", top: spacing.xl, right: spacing.lg },
+  detailsBesideOrderButton: { marginRight: 68 },
   // Overlaps the line's bottom padding, so that it takes no height while it is empty.
   extras: {
     flexDirection: "row",
@@ -64,10 +83,9 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     minHeight: spacing.md,
     marginTop: -spacing.md,
-    paddingLeft: PRICE_TEXT_INSET,
-    paddingRight: spacing.lg,
+    paddingHorizontal: spacing.lg,
     pointerEvents: "box-none",
   },
-  badge: { marginVertical: 11 },
-  orderButton: { marginLeft: "auto" },
+  largeExtras: { minHeight: spacing.xs, marginTop: -spacing.xs },
+  extrasBesideAvatar: { paddingLeft: PRICE_TEXT_INSET, paddingRight: spacing.sm },
 });

@@ -3,21 +3,10 @@ import { useDevice } from "@device/DeviceContext";
 
 import type { PhoneLocation } from "../hooks/usePhoneLocation";
 
-/** Says why distances are missing and offers the fix. Renders nothing while they are shown. */
-export function DistancePrompt({ location }: { location: PhoneLocation }) {
+/** Says why distances are missing after the user was asked, and offers the fix. */
+export function LocationNotice({ location }: { location: PhoneLocation }) {
   const { systemSettings } = useDevice();
 
-  if (location.permission === "undetermined") {
-    return (
-      <Notice
-        tone="neutral"
-        icon="navigation-variant-outline"
-        title="Show distances"
-        message="Your location stays on this phone."
-        onPress={location.requestPermission}
-      />
-    );
-  }
   if (location.permission === "denied") {
     return (
       <Notice
