@@ -1,10 +1,7 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
 import { SAMPLE_SIGN_IN_CODE } from "../dev/api/account";
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
+import { pressButton } from "./pressButton";
 
 export async function requestCode(email: string) {
   await userEvent.paste(await screen.findByLabelText("Email"), email);
@@ -12,7 +9,8 @@ export async function requestCode(email: string) {
 }
 
 export async function enterCode(code = SAMPLE_SIGN_IN_CODE) {
-  await userEvent.paste(await screen.findByLabelText("Code"), code);
+  // `userEvent.paste` would blur the field, which a correct code has already unmounted.
+  fireEvent.changeText(await screen.findByLabelText("Code"), code);
 }
 
 /** Signs in from any screen that shows a Sign in button. */

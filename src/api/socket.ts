@@ -50,6 +50,16 @@ export const connectSocket: SocketFactory = ({ url, token, onConnect, onEvent })
     reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
   });
   socket.on("connect", onConnect);
+
+  // Socket.IO reconnects by itself, except when the server refused or ended the connection.
+  let reconnectionTimer: ReturnType<typeof setTimeout> | undefined;
+  function scheduleReconnection() {
+    if (!socket.active)
+      reconnectionTimer = setTimeout(() => socket.connect(), MAX_RECONNECTION_DELAY_MS);
+  }
+  socket.on("connect_error", scheduleReconnection);
+  socket.on("disconnect", scheduleReconnection);
+
   socket.onAny((name: string, payload?: object) => {
     // A newer server may send events that this version does not know.
     const event = liveEventSchema.safeParse({ ...payload, name });
@@ -63,6 +73,9 @@ export const connectSocket: SocketFactory = ({ url, token, onConnect, onEvent })
   return {
     watchProduct: (gtin) => emitIfConnected("watchProduct", gtin),
     unwatchProduct: (gtin) => emitIfConnected("unwatchProduct", gtin),
-    close: () => socket.close(),
+    close: () => {
+      socket.close();
+      clearTimeout(reconnectionTimer);
+    },
   };
 };

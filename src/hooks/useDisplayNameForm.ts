@@ -28,7 +28,6 @@ export function useDisplayNameForm(displayName: string) {
     hint: "Shown next to your reviews. Your email stays private.",
     autoCapitalize: "words",
     autoCorrect: false,
-    autoFocus: true,
     returnKeyType: "done",
     textContentType: "nickname",
   } as const;

@@ -1,3 +1,4 @@
+import { writeDefinitions } from "@api/writeRegistry";
 import { useServices } from "@contexts/ServicesContext";
 import type { QueuedWrite } from "@offline/WriteStorage";
 import { createStore } from "@utils/createStore";
@@ -12,8 +13,13 @@ export function useQueuedWrites(): readonly QueuedWrite[] {
   return useStoreValue(account?.writeQueue.writes ?? GUEST_WRITES);
 }
 
+/** Returns the writes that the user is told about. */
+export function useListedWrites(): QueuedWrite[] {
+  return useQueuedWrites().filter(({ type }) => !writeDefinitions.get(type)?.isSilent);
+}
+
 export function useWriteCounts() {
-  const writes = useQueuedWrites();
+  const writes = useListedWrites();
   const countWrites = (status: QueuedWrite["status"]) =>
     writes.filter((write) => write.status === status).length;
   return {

@@ -100,7 +100,7 @@ describe("sending", () => {
     expect(savedNames).toEqual(["a", "b", "c"]);
   });
 
-  it.each([
+  it.each<readonly [string, Error]>([
     ["a network error", NETWORK_ERROR],
     ["a timeout", new ApiError("timeout")],
     ...[401, 408, 429, 502, 503, 504].map(
@@ -156,6 +156,18 @@ describe("sending", () => {
     await queue.addNote("first");
 
     expect(queue.getStatuses()).toEqual(["failed"]);
+  });
+
+  it("drops a silent write that cannot be sent, without an outcome", async () => {
+    const { startQueue, saveNote, failures, rows, onOutcome } = createEnvironment();
+    saveNote.isSilent = true;
+    failures.set("first", createHttpError(500));
+
+    await (await startQueue()).addNote("first");
+    await runRetries();
+
+    expect(rows.size).toBe(0);
+    expect(onOutcome).not.toHaveBeenCalled();
   });
 
   it("keeps only the newest sent writes", async () => {

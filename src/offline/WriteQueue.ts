@@ -4,6 +4,7 @@ import { getBackoffDelay } from "@utils/getBackoffDelay";
 
 import { classifySendError } from "./classifySendError";
 import type { WriteContext, WriteDefinition } from "./defineWrite";
+import { findBlockerIds } from "./findBlockerIds";
 import type { QueuedWrite, WriteStorage } from "./WriteStorage";
 
 export const MAX_SERVER_ERRORS = 5;
@@ -52,7 +53,7 @@ export class WriteQueue {
 
   /** Loads the stored writes and starts sending. A failed load is retried with backoff. */
   async start(): Promise<void> {
-    await this.transact(async () => {}).catch(this.options.onError);
+    await this.ensureLoaded().catch(this.options.onError);
     this.flush();
   }
 
@@ -102,8 +103,7 @@ export class WriteQueue {
     await this.transact(async () => {
       const write = this.store.get().find((queued) => queued.id === id);
       if (write?.status !== "failed" && write?.status !== "rejected") return;
-      await this.remove(write);
-      await this.deleteFiles(write);
+      await this.drop(write);
     });
     this.flush();
   }
@@ -128,7 +128,7 @@ export class WriteQueue {
   private async sendPendingWrites(): Promise<void> {
     this.isSending = true;
     try {
-      await this.transact(async () => {});
+      await this.ensureLoaded();
       for (let write = this.findNextWrite(); write; write = this.findNextWrite()) {
         if (!(await this.sendWrite(write))) return this.scheduleRetry();
         this.failureCount = 0;
@@ -184,11 +184,16 @@ export class WriteQueue {
     }
 
     if (errorClass === "unsendable") this.options.onError(error);
+    const definition = this.getDefinition(write);
+    if (definition.isSilent) {
+      await this.transact(() => this.drop(write));
+      return true;
+    }
+
     const status = errorClass === "rejected" ? "rejected" : "failed";
     const message = getErrorMessage(error);
     await this.transact(() => this.save({ ...write, status, message }));
     if (status === "rejected") await this.deleteFiles(write);
-    const definition = this.getDefinition(write);
     this.options.onOutcome({ definition, payload: write.payload, status, message });
     return true;
   }
@@ -201,6 +206,10 @@ export class WriteQueue {
     });
     this.lastTransaction = transaction.catch(() => {});
     return transaction;
+  }
+
+  private ensureLoaded(): Promise<void> {
+    return this.transact(async () => {});
   }
 
   private async load(): Promise<void> {
@@ -228,6 +237,11 @@ export class WriteQueue {
     this.publish(this.storedWrites.filter(({ id }) => id !== write.id));
   }
 
+  private async drop(write: QueuedWrite): Promise<void> {
+    await this.remove(write);
+    await this.deleteFiles(write);
+  }
+
   private async deleteFiles({ type, payload }: QueuedWrite): Promise<void> {
     const { definitions, context, onError } = this.options;
     for (const fileName of definitions.get(type)?.getFileNames?.(payload) ?? []) {
@@ -247,22 +261,10 @@ export class WriteQueue {
     );
   }
 
-  /** Maps each failed or dependent write's id to the ids of the failed writes that hold it back. */
   private findBlockerIds(): Map<number, Set<number>> {
-    const blockerIdsByWrite = new Map<number, Set<number>>();
-    const blockerIdsByRecord = new Map<string, Set<number>>();
-    for (const write of this.storedWrites) {
-      if (write.status !== "pending" && write.status !== "failed") continue;
-      const recordKeys = this.getDefinition(write).getRecordKeys(write.payload);
-      const blockerIds = new Set(
-        recordKeys.flatMap((key) => [...(blockerIdsByRecord.get(key) ?? [])]),
-      );
-      if (write.status === "failed") blockerIds.add(write.id);
-      if (blockerIds.size === 0) continue;
-      blockerIdsByWrite.set(write.id, blockerIds);
-      recordKeys.forEach((key) => blockerIdsByRecord.set(key, blockerIds));
-    }
-    return blockerIdsByWrite;
+    return findBlockerIds(this.storedWrites, (write) =>
+      this.getDefinition(write).getRecordKeys(write.payload),
+    );
   }
 
   private getDefinition({ type }: QueuedWrite): WriteDefinition {

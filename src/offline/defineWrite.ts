@@ -14,6 +14,8 @@ export type WriteDefinition<Type extends string = string, Payload = unknown, Res
   /** Stored with each queued write, so it must stay the same across releases. */
   type: Type;
   payloadSchema: z.ZodType<Payload>;
+  /** Marks bookkeeping that the user never hears of, and that is dropped if it cannot be sent. */
+  isSilent?: boolean;
   /** Returns the write's row in Pending changes. */
   describe(payload: Payload): WriteDescription;
   /** A write depends on every earlier write with which it shares a record key. */

@@ -91,7 +91,10 @@ export class AppServices {
     this.subscriptions.push(
       this.accounts.account.subscribe(() => this.connectWithCurrentToken()),
       this.connectivity.isOnline.subscribe(() => {
-        if (this.connectivity.isOnline.get()) this.synchronize();
+        if (!this.connectivity.isOnline.get()) return;
+        // A new socket connects at once, where the old one would wait out its backoff.
+        this.connectWithCurrentToken();
+        this.synchronize();
       }),
       this.options.device.pushGateway.onMessage(this.notice.set),
     );

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressButton, renameAccount } from "../../../test/accountSteps";
+import { renameAccount } from "../../../test/accountSteps";
+import { pressButton } from "../../../test/pressButton";
 import { renderApp } from "../../../test/renderApp";
 
 jest.mock("@utils/getBackoffDelay", () => ({ getBackoffDelay: () => 10 }));

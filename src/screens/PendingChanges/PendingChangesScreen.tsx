@@ -11,7 +11,7 @@ import { AppText } from "@components/typography/AppText";
 import { SectionHeading } from "@components/typography/SectionHeading";
 import { spacing } from "@constants/theme";
 import { useIsOnline } from "@hooks/useIsOnline";
-import { useQueuedWrites } from "@hooks/useQueuedWrites";
+import { useListedWrites } from "@hooks/useQueuedWrites";
 import { useSession } from "@hooks/useSession";
 import type { QueuedWrite } from "@offline/WriteStorage";
 
@@ -40,7 +40,7 @@ function groupWrites(writes: readonly QueuedWrite[], isOnline: boolean) {
 }
 
 export function PendingChangesScreen() {
-  const sections = groupWrites(useQueuedWrites(), useIsOnline());
+  const sections = groupWrites(useListedWrites(), useIsOnline());
   const { retryWrite, discardWrite } = useWriteActions();
   const [writeIdToDiscard, setWriteIdToDiscard] = useState<number | null>(null);
 

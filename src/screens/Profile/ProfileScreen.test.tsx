@@ -2,7 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { SAMPLE_USERS } from "../../../dev/api/users";
-import { pressButton, renameAccount } from "../../../test/accountSteps";
+import { renameAccount } from "../../../test/accountSteps";
+import { pressButton } from "../../../test/pressButton";
 import { renderApp } from "../../../test/renderApp";
 
 const route = { name: "Profile" } as const;

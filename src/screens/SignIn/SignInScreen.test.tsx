@@ -1,6 +1,7 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
-import { enterCode, pressButton, requestCode, signInAs } from "../../../test/accountSteps";
+import { enterCode, requestCode, signInAs } from "../../../test/accountSteps";
+import { pressButton } from "../../../test/pressButton";
 import { renderApp } from "../../../test/renderApp";
 
 const renderSignIn = () => renderApp({ route: [{ name: "Profile" }, { name: "SignIn" }] });

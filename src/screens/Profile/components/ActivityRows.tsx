@@ -2,11 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 
 import { useProfile } from "@api/queries/account";
 import { useModerationQueueCount } from "@api/queries/moderation";
-import { Badge } from "@components/feedback/Badge";
 import { CardGroup } from "@components/layout/CardGroup";
 import { ListRow } from "@components/layout/ListRow";
 import { useWriteCounts } from "@hooks/useQueuedWrites";
 import { useSession } from "@hooks/useSession";
+
+import { StatusRow } from "./StatusRow";
 
 export function ActivityRows() {
   const navigation = useNavigation();
@@ -33,13 +34,12 @@ export function ActivityRows() {
 function ModerationRow() {
   const navigation = useNavigation();
   const waitingCount = useModerationQueueCount();
-  const status = waitingCount ? `${waitingCount} waiting` : null;
   return (
-    <ListRow
+    <StatusRow
       icon="shield-account-outline"
       title="Moderation"
-      aria-label={status ? `Moderation, ${status}` : "Moderation"}
-      trailing={status && <Badge label={status} tone="accent" />}
+      status={waitingCount ? `${waitingCount} waiting` : undefined}
+      tone="accent"
       onPress={() => navigation.navigate("Moderation")}
     />
   );
@@ -49,18 +49,13 @@ function PendingChangesRow() {
   const navigation = useNavigation();
   const { pendingCount, failedCount, rejectedCount } = useWriteCounts();
   const problemCount = failedCount + rejectedCount;
-  const status =
-    problemCount > 0
-      ? `${problemCount} not sent`
-      : pendingCount > 0
-        ? `${pendingCount} waiting`
-        : null;
+  const waitingStatus = pendingCount > 0 ? `${pendingCount} waiting` : undefined;
   return (
-    <ListRow
+    <StatusRow
       icon="cloud-upload-outline"
       title="Pending changes"
-      aria-label={status ? `Pending changes, ${status}` : "Pending changes"}
-      trailing={status && <Badge label={status} tone={problemCount > 0 ? "danger" : "warning"} />}
+      status={problemCount > 0 ? `${problemCount} not sent` : waitingStatus}
+      tone={problemCount > 0 ? "danger" : "warning"}
       onPress={() => navigation.navigate("PendingChanges")}
     />
   );

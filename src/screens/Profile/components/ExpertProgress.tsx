@@ -6,11 +6,13 @@ import { Card } from "@components/layout/Card";
 import { Avatar } from "@components/media/Avatar";
 import { AppText } from "@components/typography/AppText";
 import { spacing } from "@constants/theme";
+import { useLayoutSize } from "@hooks/useLayoutSize";
 
 import { describeExpertProgress } from "../describeExpertProgress";
 
 export function ExpertProgress({ profile }: { profile: Schemas["Profile"] }) {
   const { isExpert, reviewCount, thanksReceived, expertReviewCount, expertThanksCount } = profile;
+  const { isLargeText } = useLayoutSize();
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
@@ -18,7 +20,7 @@ export function ExpertProgress({ profile }: { profile: Schemas["Profile"] }) {
           icon={isExpert ? "check-decagram" : "check-decagram-outline"}
           tone={isExpert ? "primary" : "warning"}
         />
-        <View style={styles.texts}>
+        <View style={styles.fill}>
           <AppText weight="semibold">{describeExpertProgress(profile)}</AppText>
           <AppText variant="small" color="muted">
             {isExpert
@@ -27,7 +29,7 @@ export function ExpertProgress({ profile }: { profile: Schemas["Profile"] }) {
           </AppText>
         </View>
       </View>
-      <View style={styles.meters}>
+      <View style={[styles.meters, !isLargeText && styles.sideBySide]}>
         <Meter label="Reviews" count={reviewCount} target={expertReviewCount} />
         <Meter label="Thanks" count={thanksReceived} target={expertThanksCount} />
       </View>
@@ -36,8 +38,9 @@ export function ExpertProgress({ profile }: { profile: Schemas["Profile"] }) {
 }
 
 function Meter({ label, count, target }: { label: string; count: number; target: number }) {
+  const { isLargeText } = useLayoutSize();
   return (
-    <View style={styles.meter}>
+    <View style={[styles.meter, !isLargeText && styles.fill]}>
       <View style={styles.meterTexts}>
         <AppText variant="small" color="muted">
           {label}
@@ -54,9 +57,10 @@ function Meter({ label, count, target }: { label: string; count: number; target:
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   heading: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  texts: { flex: 1 },
-  meters: { flexDirection: "row", gap: spacing.lg },
-  meter: { flex: 1, justifyContent: "space-between", gap: spacing.xs },
+  fill: { flex: 1 },
+  meters: { gap: spacing.lg },
+  sideBySide: { flexDirection: "row" },
+  meter: { gap: spacing.xs },
   meterTexts: {
     flexDirection: "row",
     flexWrap: "wrap",

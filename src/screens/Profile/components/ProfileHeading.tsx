@@ -7,23 +7,32 @@ import { Badge, PendingBadge } from "@components/feedback/Badge";
 import { Avatar } from "@components/media/Avatar";
 import { AppText } from "@components/typography/AppText";
 import { spacing } from "@constants/theme";
+import { useLayoutSize } from "@hooks/useLayoutSize";
 
 import { DisplayNameSheet } from "./DisplayNameSheet";
 
 export const AVATAR_SIZE = 72;
+const NARROW_AVATAR_SIZE = 48;
 
 type ProfileHeadingProps = { profile: Schemas["Profile"]; isNamePending: boolean };
 
 export function ProfileHeading({ profile, isNamePending }: ProfileHeadingProps) {
   const [isEditing, setIsEditing] = useState(false);
+  const { isLargeText, isNarrow } = useLayoutSize();
   const displayName = profile.displayName ?? "";
 
   return (
     <View style={styles.heading}>
-      <Avatar name={displayName} size={AVATAR_SIZE} />
+      {!isLargeText && (
+        <Avatar name={displayName} size={isNarrow ? NARROW_AVATAR_SIZE : AVATAR_SIZE} />
+      )}
       <View style={styles.texts}>
         <View style={styles.nameLine}>
-          <AppText variant="title" role="heading" style={styles.name}>
+          <AppText
+            variant={isNarrow || isLargeText ? "heading" : "title"}
+            role="heading"
+            style={styles.name}
+          >
             {displayName}
           </AppText>
           {profile.isExpert && <Badge label="Expert" icon="check-decagram" />}
@@ -49,8 +58,14 @@ export function ProfileHeading({ profile, isNamePending }: ProfileHeadingProps) 
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: "row", alignItems: "center" },
-  texts: { flex: 1, marginLeft: spacing.lg },
-  nameLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
-  name: { flexShrink: 1 },
+  heading: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  texts: { flex: 1, gap: 2 },
+  nameLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  name: { maxWidth: "100%" },
 });

@@ -21,6 +21,6 @@ export function ProfileSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
+  heading: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   lines: { flex: 1, gap: spacing.sm },
 });

@@ -1,7 +1,6 @@
 import { useState } from "react";
 
 import { useProfile } from "@api/queries/account";
-import { PendingBadge } from "@components/feedback/Badge";
 import { useToast } from "@components/feedback/ToastProvider";
 import { CardGroup } from "@components/layout/CardGroup";
 import { ListRow } from "@components/layout/ListRow";
@@ -38,7 +37,7 @@ export function SettingsRows() {
           icon="map-marker-outline"
           title="Home region"
           value={regionName}
-          trailing={isRegionPending && <PendingBadge />}
+          subtitle={isRegionPending ? "Pending" : undefined}
           onPress={() => setOpenSheet("region")}
         />
         <ListRow

@@ -46,7 +46,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
       bottomBar={<Button label="Send code" isLoading={isSubmitting} onPress={requestCode} />}
     >
       <StepIntro icon="email-outline" title="What's your email?">
-        We’ll send you a code to sign in or create your account. No password needed.
+        Get a code by email to sign in or create your account. No password needed.
       </StepIntro>
       <FormTextField
         control={control}

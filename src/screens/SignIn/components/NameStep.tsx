@@ -44,6 +44,7 @@ export function NameStep({ verification, onSaved }: NameStepProps) {
       </StepIntro>
       <FormTextField
         {...fieldProps}
+        autoFocus
         onSubmitEditing={isSubmitting ? undefined : () => saveName()}
       />
     </ScreenFrame>

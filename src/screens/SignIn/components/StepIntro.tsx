@@ -5,14 +5,16 @@ import { Avatar } from "@components/media/Avatar";
 import type { IconName } from "@components/media/Icon";
 import { AppText } from "@components/typography/AppText";
 import { spacing } from "@constants/theme";
+import { useLayoutSize } from "@hooks/useLayoutSize";
 
 type StepIntroProps = PropsWithChildren<{ icon: IconName; title: string }>;
 
-/** Short enough to leave the step's field above the keyboard on a small phone. */
+/** Drops its icon where the step's field would otherwise end up under the keyboard. */
 export function StepIntro({ icon, title, children }: StepIntroProps) {
+  const { isLargeText, isNarrow } = useLayoutSize();
   return (
     <View style={styles.intro}>
-      <Avatar icon={icon} size={64} />
+      {!isLargeText && !isNarrow && <Avatar icon={icon} size={64} />}
       <AppText variant="title" role="heading" align="center">
         {title}
       </AppText>
