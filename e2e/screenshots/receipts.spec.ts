@@ -1,6 +1,9 @@
 import { format } from "date-fns";
 
-import { SAMPLE_RECEIPT_IDS } from "../../dev/api/sampleReceipts";
+import type { Schemas } from "@api/types";
+
+import { createSampleSpending, SAMPLE_RECEIPT_IDS } from "../../dev/api/sampleReceipts";
+import { SAMPLE_USERS } from "../../dev/api/users";
 import { expect, test } from "../support/fixtures";
 import { swipeLeft } from "../support/swipeLeft";
 
@@ -38,6 +41,33 @@ test("the month", async ({ app, page, captureScreen }) => {
   await page.getByRole("button", { name: /choose month$/ }).click();
   await expect(page.getByRole("dialog", { name: "Month" })).toBeVisible();
   await captureScreen("receipts-months");
+});
+
+test("a month with many categories", async ({ app, page, captureScreen }) => {
+  const categories: Schemas["CategoryShare"][] = [
+    { category: "meat_fish", amountMinor: 4180050, sharePercent: 33 },
+    { category: "fruit_vegetables", amountMinor: 2790020, sharePercent: 22 },
+    { category: "dairy_eggs", amountMinor: 2280080, sharePercent: 18 },
+    { category: "sweets_snacks", amountMinor: 1520040, sharePercent: 12 },
+    { category: "household", amountMinor: 1140030, sharePercent: 9 },
+    { category: "pets", amountMinor: 730090, sharePercent: 6 },
+    { category: "bakery", amountMinor: 19690, sharePercent: 0 },
+  ];
+  const fields = {
+    userId: SAMPLE_USERS.member.id,
+    totalMinor: 12660000,
+    refundMinor: 0,
+    categories,
+  };
+  const spending = createSampleSpending().map((month) => ({ ...month, ...fields }));
+  await app.launch({
+    account: "member",
+    route: RECEIPTS_TAB,
+    records: { spending, blacklistNotices: [] },
+  });
+  await page.getByRole("button", { name: "All 7 categories" }).click();
+  await expect(page.getByText("<1%")).toBeVisible();
+  await captureScreen("receipts-all-categories");
 });
 
 test("swipe to delete", async ({ app, page, captureScreen }) => {
@@ -98,9 +128,10 @@ test("a new receipt", async ({ app, page, captureScreen }) => {
 });
 
 test("a receipt scanned offline", async ({ app, page, captureScreen }) => {
-  await app.launch({ account: "member", route: CONFIRM_ROUTE, records: { blacklistNotices: [] } });
-  await expect(page.getByText("1,234.50 ₽")).toBeVisible();
+  await app.launch({ account: "member", route: RECEIPTS_TAB, records: { blacklistNotices: [] } });
+  await expect(page.getByText("4,286.90 ₽")).toBeVisible();
   await app.setOffline(true);
+  await app.restart({ route: CONFIRM_ROUTE });
   await page.getByRole("button", { name: "Fetch items" }).click();
   await expect(page.getByText("Waiting for a connection")).toBeVisible();
   await captureScreen("receipt-confirm-offline");

@@ -3,7 +3,6 @@ import { StyleSheet } from "react-native";
 import type { Receipt } from "@api/queries/receiptOverlay";
 import type { Schemas } from "@api/types";
 import { Button } from "@components/buttons/Button";
-import { ButtonRow } from "@components/buttons/ButtonRow";
 import { EmptyState } from "@components/feedback/EmptyState";
 import { Notice } from "@components/feedback/Notice";
 import { Skeleton, SkeletonRows } from "@components/feedback/Skeleton";
@@ -48,7 +47,7 @@ export function FetchStatus({ receipt, onFetch, onAddItem }: FetchStatusProps) {
   }
 
   const manualEntryButton = onAddItem && itemCount === 0 && (
-    <Button label="Enter by hand" variant="neutral" onPress={onAddItem} />
+    <Button label="Enter by hand" variant="text" onPress={onAddItem} style={styles.textButton} />
   );
 
   if (state === "fetchFailed") {
@@ -61,10 +60,8 @@ export function FetchStatus({ receipt, onFetch, onAddItem }: FetchStatusProps) {
           title="Items didn’t load"
           message={`${FAILURE_MESSAGES[fetchFailure ?? "noDocument"]} The total is kept.`}
         />
-        <ButtonRow>
-          {manualEntryButton}
-          <Button label="Retry" icon="refresh" variant="secondary" onPress={onFetch} />
-        </ButtonRow>
+        <Button label="Retry" icon="refresh" variant="secondary" onPress={onFetch} />
+        {manualEntryButton}
       </Card>
     );
   }
@@ -79,12 +76,13 @@ export function FetchStatus({ receipt, onFetch, onAddItem }: FetchStatusProps) {
         title="No items yet"
         message="Fetch the items to sort this receipt into categories."
       />
-      <ButtonRow>
-        {manualEntryButton}
-        <Button label="Fetch items" variant="secondary" onPress={onFetch} />
-      </ButtonRow>
+      <Button label="Fetch items" variant="secondary" onPress={onFetch} />
+      {manualEntryButton}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  textButton: { marginBottom: -spacing.sm },
+});

@@ -28,19 +28,25 @@ export function ItemRow({ item, onEdit, onChangeCategory }: ItemRowProps) {
   const { name, productId, isPending } = item;
   const category = categories[item.category];
   const amount = formatMoney(item.sumMinor);
+  const isBlacklisted = item.blacklistReason !== null;
 
   return (
     <View>
       <Touchable
-        label={`${name}, ${formatQuantity(item)}, ${amount}, edit`}
+        label={[name, isBlacklisted && "Blacklisted", formatQuantity(item), amount, "edit"]
+          .filter(Boolean)
+          .join(", ")}
         onPress={onEdit}
-        style={[styles.summary, isLargeText && styles.stackedSummary]}
+        style={[styles.summary, isLargeText && styles.stacked]}
       >
-        <AppText style={!isLargeText && styles.name}>{name}</AppText>
+        <View style={!isLargeText && styles.fill}>
+          <AppText>{name}</AppText>
+          {isBlacklisted && <Badge label="Blacklisted" tone="danger" style={styles.badge} />}
+        </View>
         <AppText weight="semibold">{amount}</AppText>
       </Touchable>
-      <View style={styles.details}>
-        <View style={styles.chips}>
+      <View style={[styles.details, isLargeText && styles.stackedDetails]}>
+        <View style={[styles.chips, isLargeText ? styles.largeChips : styles.fill]}>
           <Chip
             size="small"
             label={category.label}
@@ -58,12 +64,16 @@ export function ItemRow({ item, onEdit, onChangeCategory }: ItemRowProps) {
               onPress={() => navigation.navigate("Product", { gtin: productId })}
             />
           )}
-          {item.blacklistReason !== null && <Badge label="Blacklisted" tone="danger" />}
-          {isPending && <PendingBadge />}
         </View>
-        <AppText variant="caption" color="muted" aria-hidden style={styles.quantity}>
-          {formatQuantity(item)}
-        </AppText>
+        <View style={styles.quantity}>
+          {isPending ? (
+            <PendingBadge />
+          ) : (
+            <AppText variant="caption" color="muted" aria-hidden>
+              {formatQuantity(item)}
+            </AppText>
+          )}
+        </View>
       </View>
     </View>
   );
@@ -77,17 +87,24 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
-  stackedSummary: { flexDirection: "column" },
-  name: { flex: 1 },
+  stacked: { flexDirection: "column" },
+  fill: { flex: 1 },
+  badge: { marginVertical: 2 },
   // A chip's touch target is taller than its pill, so this row overlaps the padding above it.
   details: {
     flexDirection: "row",
     alignItems: "flex-start",
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     marginTop: -spacing.lg,
     paddingHorizontal: spacing.lg,
     pointerEvents: "box-none",
   },
-  chips: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
-  quantity: { paddingVertical: 14 },
+  stackedDetails: {
+    flexDirection: "column-reverse",
+    alignItems: "stretch",
+    paddingBottom: spacing.md,
+  },
+  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
+  largeChips: { rowGap: spacing.sm },
+  quantity: { justifyContent: "center", minHeight: sizes.touchTarget },
 });

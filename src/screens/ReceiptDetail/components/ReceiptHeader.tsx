@@ -43,20 +43,18 @@ export function ReceiptHeader({ receipt, onRenameStore }: ReceiptHeaderProps) {
         <Icon name="pencil-outline" size={16} color="muted" />
       </Touchable>
       <TotalAmount amountMinor={getSignedTotal(receipt)} />
-      <AppText variant="small" color="muted" align="center">
-        {formatLongDate(purchasedAt)}, {formatTime(purchasedAt)}
-      </AppText>
-      {(operationLabel !== undefined || isPending) && (
-        <View style={styles.badges}>
-          {operationLabel !== undefined && (
-            <Badge
-              tone="neutral"
-              label={joinDetails(operationLabel, opType !== REFUND_OP_TYPE && "Not counted")}
-            />
-          )}
-          {isPending && <PendingBadge />}
-        </View>
-      )}
+      <View style={styles.details}>
+        <AppText variant="small" color="muted" align="center">
+          {formatLongDate(purchasedAt)}, {formatTime(purchasedAt)}
+        </AppText>
+        {operationLabel !== undefined && (
+          <Badge
+            tone="neutral"
+            label={joinDetails(operationLabel, opType !== REFUND_OP_TYPE && "Not counted")}
+          />
+        )}
+        {isPending && <PendingBadge />}
+      </View>
       {isEditing && (
         <StoreNameSheet
           storeName={storeName}
@@ -79,11 +77,13 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.sm,
   },
   storeName: { flexShrink: 1, paddingVertical: spacing.sm },
-  badges: {
+  // As tall as a badge, so that the card keeps its height while a change is pending.
+  details: {
     flexDirection: "row",
     flexWrap: "wrap",
+    alignItems: "center",
     justifyContent: "center",
-    gap: spacing.sm,
-    marginTop: spacing.sm,
+    columnGap: spacing.sm,
+    minHeight: 22,
   },
 });

@@ -47,7 +47,6 @@ export function StoreNameSheet({ storeName, onSave, onClose }: StoreNameSheetPro
           name="storeName"
           label="Store name"
           hint="Your next receipts from this till get the same name."
-          autoFocus
           autoCapitalize="words"
           returnKeyType="done"
           onSubmitEditing={() => void submitForm()}

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { View } from "react-native";
 import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
@@ -40,12 +41,20 @@ export function ReceiptRow({ receipt }: { receipt: ListedReceipt }) {
   const navigation = useNavigation();
   const { formatMoney } = useMoney();
   const deleteWithUndo = useDeleteReceipt();
+  const [isSwiped, setIsSwiped] = useState(false);
   const title = getStoreLabel(receipt.storeName);
   const isPurchase = getOperationLabel(receipt.opType) === undefined;
+
+  function openReceipt() {
+    // A press on a swiped row only closes it.
+    if (!isSwiped) navigation.navigate("ReceiptDetail", { receiptId: receipt.id });
+  }
 
   return (
     <ReanimatedSwipeable
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={() => (
         <Touchable
           label={`Delete receipt, ${title}`}
@@ -74,7 +83,7 @@ export function ReceiptRow({ receipt }: { receipt: ListedReceipt }) {
               <Avatar icon="arrow-u-left-top" tone="neutral" />
             )
           }
-          onPress={() => navigation.navigate("ReceiptDetail", { receiptId: receipt.id })}
+          onPress={openReceipt}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={() => void deleteWithUndo(receipt)}
         />
