@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: spacing.md,
   },
-  titles: { flexShrink: 1 },
-  value: { flexShrink: 1 },
+  titles: { flexShrink: 1, maxWidth: "100%" },
+  value: { flexShrink: 1, maxWidth: "100%" },
 });

@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: spacing.sm,
   },
-  agency: { flexShrink: 1 },
+  agency: { flexShrink: 1, maxWidth: "100%" },
 });

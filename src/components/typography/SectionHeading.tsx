@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     paddingTop: spacing.xs,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, maxWidth: "100%" },
 });
