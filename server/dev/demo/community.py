@@ -3,13 +3,16 @@
 import csv
 from collections import defaultdict
 from datetime import timedelta
+from io import BytesIO
 from pathlib import Path
 from random import Random
 
+from flask_openapi import FileStorage
 from sqlalchemy import exists, insert, select
 
 from dev.demo.accounts import MEMBER_EMAIL, NEAR_EXPERT_EMAIL, get_shoppers
 from dev.demo.catalogue import get_demo_product
+from dev.demo.packshots import draw_packshot
 from dev.recounting import recount_reviews
 from tillfinch.categories import Category
 from tillfinch.database import db, get_utc_now
@@ -54,10 +57,7 @@ def load_community() -> None:
     shoppers = get_shoppers()
     _insert_reviews(shoppers)
     _add_flagged_review(author=shoppers[-1], reporters=shoppers[:3])
-    submission = ProductSubmission(
-        gtin=PENDING_GTIN, name="Ryazhenka 4%, 450 ml", brand="Zarya", category=Category.DAIRY_EGGS
-    )
-    submit_product(shoppers[4], submission)
+    _add_pending_product(author=shoppers[4])
 
 
 def _read_review_texts() -> dict[str, list[tuple[int, str]]]:
@@ -132,3 +132,14 @@ def _add_flagged_review(author: User, reporters: list[User]) -> None:
     reasons = (FlagReason.SPAM, FlagReason.SPAM, FlagReason.MISLEADING)
     for reporter, reason in zip(reporters, reasons, strict=True):
         add_flag(reporter, TargetKind.REVIEW, review.id, reason)
+
+
+def _add_pending_product(author: User) -> None:
+    submission = ProductSubmission(
+        gtin=PENDING_GTIN,
+        name="Ryazhenka 4%, 450 ml",
+        brand="Zarya",
+        category=Category.DAIRY_EGGS,
+        photo=FileStorage(BytesIO(draw_packshot("bottle", "#B0792A", "Zarya"))),
+    )
+    submit_product(author, submission)

@@ -27,6 +27,11 @@ async function takePhoto() {
   await pressButton("Take a photo");
 }
 
+function getSentFields(app: Awaited<ReturnType<typeof renderForm>>) {
+  const [request] = app.api.getRequests("POST /products");
+  return Object.fromEntries(request?.form as FormData);
+}
+
 it("names each missing field", async () => {
   await renderForm();
 
@@ -45,8 +50,7 @@ it("sends the fields without a photo that was removed", async () => {
   await pressButton("Send for review");
 
   await screen.findByText("Awaiting review");
-  const [request] = app.api.getRequests("POST /products");
-  expect(Object.fromEntries(request?.form ?? [])).toEqual({
+  expect(getSentFields(app)).toEqual({
     gtin: params.gtin,
     name: "Rye bread",
     brand: "",
@@ -66,8 +70,7 @@ it("sends a queued photo after a restart", async () => {
   await app.setOffline(false);
 
   await waitFor(() => expect(app.api.getRequests("POST /products")).toHaveLength(1));
-  const [request] = app.api.getRequests("POST /products");
-  expect(request?.form.get("photo")).toMatchObject({ type: "image/jpeg", size: 4 });
+  expect(getSentFields(app).photo).toMatchObject({ type: "image/jpeg", size: 4 });
 });
 
 it("keeps the form when the photo cannot be stored", async () => {
