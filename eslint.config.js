@@ -69,8 +69,8 @@ module.exports = defineConfig([
   },
   { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   { files: TEST_FILES, rules: { "@typescript-eslint/no-require-imports": "off" } },
-  // Playwright's fixture callback is named `use`, which is not React's hook.
-  { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
+  // A Playwright fixture must destructure its first parameter, and its `use` is not React's hook.
+  { files: ["e2e/**"], rules: { "no-empty-pattern": "off", "react-hooks/rules-of-hooks": "off" } },
   {
     files: ["src/**"],
     rules: {

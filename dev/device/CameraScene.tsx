@@ -31,7 +31,7 @@ export function CameraScene({ isLit }: { isLit: boolean }) {
 const styles = StyleSheet.create({
   label: {
     position: "absolute",
-    top: "35%",
+    top: "34%",
     left: "23%",
     width: "54%",
     height: "15%",

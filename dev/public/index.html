@@ -32,6 +32,10 @@
       textarea[dir] {
         outline: none;
       }
+      /* React Native Web ignores `thumbColor` while a switch is on. */
+      div:has(> input[role="switch"]) > div:nth-child(2) {
+        background-color: white !important;
+      }
     </style>
   </head>
   <body>

@@ -18,7 +18,7 @@ test("a mistyped code", async ({ app, page, captureScreen }) => {
   await page.getByRole("button", { name: "Type code" }).click();
   await page.getByLabel("Barcode number").fill("4609990000013");
   await page.getByRole("button", { name: "Find" }).click();
-  await expect(page.getByText("One of the digits looks wrong.")).toBeVisible();
+  await expect(page.getByText("A digit looks wrong. Try again.")).toBeVisible();
   await captureScreen("scan-typed-code-error");
 });
 

@@ -3,6 +3,7 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import type { ScannedCode } from "@device/types";
 
 import { SAMPLE_GTINS } from "../../../dev/api/sampleProducts";
+import { pressButton } from "../../../test/pressButton";
 import { renderApp } from "../../../test/renderApp";
 
 const YOGURT: ScannedCode = { payload: SAMPLE_GTINS.yogurt, symbology: "ean-13" };
@@ -23,8 +24,6 @@ async function showFrames(app: App, frames: ScannedCode[][]) {
   await act(async () => frames.forEach(app.phone.showFrame));
 }
 
-const pressButton = async (name: string) =>
-  userEvent.press(await screen.findByRole("button", { name }));
 const findYogurt = () => screen.findByRole("heading", { name: /^Blueberry yogurt/ });
 const getTorchSwitch = () => screen.getByRole("switch", { name: "Torch" });
 
@@ -185,8 +184,7 @@ describe("typed codes", () => {
     await pressButton("Type code");
     await typeCode("4600000000016");
 
-    expect(screen.getByText("Try again")).toBeOnTheScreen();
-    expect(screen.getByText("One of the digits looks wrong.")).toBeOnTheScreen();
+    expect(screen.getByText("A digit looks wrong. Try again.")).toBeOnTheScreen();
     expect(screen.getByLabelText("Barcode number")).toHaveDisplayValue("4600000000016");
   });
 

@@ -18,7 +18,9 @@ export function LiveScanner({ onUnavailable }: { onUnavailable: () => void }) {
   useDarkTabBar();
 
   function openTypedResult(result: ScanResult) {
-    if (result.kind !== "rejected") setIsTyping(false);
+    // The form shows the reason, and a toast would cover it.
+    if (result.kind === "rejected") return;
+    setIsTyping(false);
     openResult(result);
   }
 

@@ -29,7 +29,7 @@ export function TypedCodeForm({ shouldAutoFocus, onResult }: TypedCodeFormProps)
       Keyboard.dismiss();
       changeText("");
     } else if (result.reason === "invalidCheckDigit") {
-      setError("One of the digits looks wrong.");
+      setError("A digit looks wrong. Try again.");
     } else {
       setError("A barcode has 8, 12, 13 or 14 digits.");
     }
