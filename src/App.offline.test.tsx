@@ -1,6 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
+import { storageKeys } from "@offline/storageKeys";
+
+import { SAMPLE_GTINS } from "../dev/api/sampleProducts";
 import { SAMPLE_USERS } from "../dev/api/users";
 import { renameAccount, signInAs } from "../test/accountSteps";
 import { pressButton } from "../test/pressButton";
@@ -132,6 +135,21 @@ it("shows a second account nothing of the first, even while its own data cannot 
 
   expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen();
   expect(screen.queryByText(storeName)).toBeNull();
+});
+
+it("shows a second account none of the products that the first viewed", async () => {
+  const productRoute = { name: "Product", params: { gtin: SAMPLE_GTINS.yogurt } } as const;
+  await renderApp({ route: [route, productRoute], account: "member" });
+  await screen.findByRole("button", { name: "Rate & review" });
+  await waitFor(async () => expect(await AsyncStorage.getItem(storageKeys.history)).not.toBeNull());
+  await pressButton("Back");
+  await pressButton("Sign out");
+
+  await signInAs(SAMPLE_USERS.expert.email);
+  await findName("Marina K.");
+  await pressButton("History");
+
+  expect(await screen.findByText("Nothing here yet")).toBeOnTheScreen();
 });
 
 it("shows the Offline banner while the server is down, and recovers unaided", async () => {

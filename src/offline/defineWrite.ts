@@ -17,16 +17,16 @@ export type WriteDefinition<Type extends string = string, Payload = unknown, Res
   /** Marks bookkeeping that the user never hears of, and that is dropped if it cannot be sent. */
   isSilent?: boolean;
   /** Returns the write's row in Pending changes. */
-  describe(payload: Payload): WriteDescription;
+  describe(payload: NoInfer<Payload>): WriteDescription;
   /** A write depends on every earlier write with which it shares a record key. */
-  getRecordKeys(payload: Payload): string[];
+  getRecordKeys(payload: NoInfer<Payload>): string[];
   /** Returns the key prefixes of the queries to refetch once the server has answered. */
-  getQueryKeys(payload: Payload): QueryKey[];
-  send(payload: Payload, context: WriteContext): Promise<Result>;
+  getQueryKeys(payload: NoInfer<Payload>): QueryKey[];
+  send(payload: NoInfer<Payload>, context: WriteContext): Promise<Result>;
   /** Names the stored files that the queue deletes once the write no longer needs them. */
-  getFileNames?(payload: Payload): string[];
+  getFileNames?(payload: NoInfer<Payload>): string[];
   /** Returns what to tell the user about the server's response, if anything. */
-  getNotice?(response: Result, payload: Payload): string | null;
+  getNotice?(response: Result, payload: NoInfer<Payload>): string | null;
 };
 
 export function defineWrite<const Type extends string, Payload, Result>(

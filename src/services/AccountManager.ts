@@ -11,6 +11,7 @@ export type AccountManagerOptions = {
   api: ApiClient;
   keychain: Keychain;
   queryCache: PersistentQueryCache;
+  clearHistory: () => Promise<void>;
   createWriteQueue: (accountId: string) => WriteQueue;
   onError: (error: unknown) => void;
 };
@@ -47,7 +48,7 @@ export class AccountManager {
     await this.openAccount(session);
   }
 
-  /** Clears the account's cache. Its unsent writes stay for its next sign-in. */
+  /** Clears the account's cache and the history. Its unsent writes stay for its next sign-in. */
   async signOut(): Promise<void> {
     await this.options.keychain.clearToken();
     await this.closeAccount();
@@ -97,12 +98,15 @@ export class AccountManager {
   }
 
   private async closeAccount(): Promise<void> {
-    const { queryCache, onError } = this.options;
+    const { queryCache, clearHistory, onError } = this.options;
     const account = this.store.get();
     if (!account) return;
     account.writeQueue.stop();
+    // Requested before the switch, which makes screens read the history again.
+    const historyRemoval = clearHistory().catch(onError);
     queryCache.switchAccount(null);
     this.store.set(null);
+    await historyRemoval;
     await queryCache.removeStoredQueries(account.session.accountId).catch(onError);
     await account.writeQueue.removeSettled().catch(onError);
   }

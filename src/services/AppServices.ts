@@ -6,6 +6,7 @@ import { writeDefinitions } from "@api/writeRegistry";
 import type { Device } from "@device/types";
 import type { KeyValueStorage } from "@offline/keyValueStorage";
 import { PersistentQueryCache } from "@offline/PersistentQueryCache";
+import { storageKeys } from "@offline/storageKeys";
 import { type WriteOutcome, WriteQueue } from "@offline/WriteQueue";
 import { WriteStorage } from "@offline/WriteStorage";
 import { createStore } from "@utils/createStore";
@@ -13,8 +14,6 @@ import { createStore } from "@utils/createStore";
 import { AccountManager } from "./AccountManager";
 import { Connectivity } from "./Connectivity";
 import { LiveUpdates } from "./LiveUpdates";
-
-const DEVICE_REGION_KEY = "deviceRegion";
 
 export type AppNotice = Notice & { isError?: boolean; actionLabel?: string };
 
@@ -54,6 +53,7 @@ export class AppServices {
       api: this.api,
       keychain: device.keychain,
       queryCache: this.queryCache,
+      clearHistory: () => storage.removeItem(storageKeys.history),
       createWriteQueue: (accountId) => this.createWriteQueue(accountId),
       onError: this.reportError,
     });
@@ -79,7 +79,7 @@ export class AppServices {
   async start(): Promise<boolean> {
     await this.accounts.restoreSession();
     await Promise.all([
-      this.options.storage.getItem(DEVICE_REGION_KEY).then(this.deviceRegionId.set),
+      this.options.storage.getItem(storageKeys.deviceRegion).then(this.deviceRegionId.set),
       this.queryCache.preload(queryKeys.config),
       this.queryCache.preload(queryKeys.account("profile")),
     ]).catch(this.reportError);
@@ -131,7 +131,7 @@ export class AppServices {
   }
 
   async saveDeviceRegion(regionId: string): Promise<void> {
-    await this.options.storage.setItem(DEVICE_REGION_KEY, regionId);
+    await this.options.storage.setItem(storageKeys.deviceRegion, regionId);
     this.deviceRegionId.set(regionId);
   }
 

@@ -1,0 +1,5 @@
+/** The AsyncStorage rows that belong to the device. The cache and the queue prefix their own. */
+export const storageKeys = {
+  deviceRegion: "deviceRegion",
+  history: "history",
+} as const;
