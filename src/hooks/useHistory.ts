@@ -3,9 +3,9 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { z } from "zod";
 
 import { MAX_CACHED_PRODUCTS } from "@offline/CacheStorage";
+import { storageKeys } from "@offline/storageKeys";
 import { parseStoredJson } from "@utils/parseStoredJson";
 
-const STORAGE_KEY = "history";
 const QUERY_KEY = ["history"];
 
 const historySchema = z.array(
@@ -20,7 +20,7 @@ const historySchema = z.array(
 export type HistoryEntry = z.infer<typeof historySchema>[number];
 
 async function readHistory(): Promise<HistoryEntry[]> {
-  return parseStoredJson(historySchema, await AsyncStorage.getItem(STORAGE_KEY)) ?? [];
+  return parseStoredJson(historySchema, await AsyncStorage.getItem(storageKeys.history)) ?? [];
 }
 
 /** The GTINs viewed on this device, newest first. Their products come from the query cache. */
@@ -32,11 +32,11 @@ export function useHistoryActions() {
   const queryClient = useQueryClient();
   const { mutate, mutateAsync } = useMutation({
     // Mutations in one scope run in series, so no update overwrites another.
-    scope: { id: STORAGE_KEY },
+    scope: { id: storageKeys.history },
     gcTime: 0,
     mutationFn: async (update: (entries: HistoryEntry[]) => HistoryEntry[]) => {
       const entries = update(await readHistory());
-      await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(entries));
+      await AsyncStorage.setItem(storageKeys.history, JSON.stringify(entries));
       await queryClient.cancelQueries({ queryKey: QUERY_KEY });
       queryClient.setQueryData(QUERY_KEY, entries);
     },

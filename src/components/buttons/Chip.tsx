@@ -10,8 +10,8 @@ import { Touchable } from "./Touchable";
 type ChipProps = {
   label: string;
   onPress: () => void;
-  /** `radio` inside a `ChipRow`, `checkbox` for a toggle, and `button` for an action. */
-  role?: "button" | "radio" | "checkbox";
+  /** `radio` inside a `ChipRow`, and `button` for an action. */
+  role?: "button" | "radio";
   isSelected?: boolean;
   size?: "regular" | "small";
   icon?: IconName;
