@@ -4,14 +4,14 @@ export type CardFormat = (typeof CARD_FORMATS)[number];
 
 /** Each is the same in both themes, and carries white text at a contrast of at least 4.5:1. */
 export const CARD_COLORS = [
-  { name: "Green", value: "#1C6B48" },
-  { name: "Orange", value: "#B8451F" },
-  { name: "Blue", value: "#275E9E" },
-  { name: "Violet", value: "#5B4DA8" },
-  { name: "Teal", value: "#0F6F78" },
-  { name: "Red", value: "#B0263A" },
-  { name: "Ochre", value: "#855B00" },
-  { name: "Pink", value: "#A32E73" },
-  { name: "Brown", value: "#6B4A34" },
-  { name: "Graphite", value: "#3C434B" },
+  { name: "Green", hex: "#1C6B48" },
+  { name: "Orange", hex: "#B8451F" },
+  { name: "Blue", hex: "#275E9E" },
+  { name: "Violet", hex: "#5B4DA8" },
+  { name: "Teal", hex: "#0F6F78" },
+  { name: "Red", hex: "#B0263A" },
+  { name: "Ochre", hex: "#855B00" },
+  { name: "Pink", hex: "#A32E73" },
+  { name: "Brown", hex: "#6B4A34" },
+  { name: "Graphite", hex: "#3C434B" },
 ] as const;

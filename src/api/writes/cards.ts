@@ -49,8 +49,8 @@ export const recordCardUse = defineWrite({
     title: "Move card to the top",
     detail: storeName,
   }),
-  // No key: a failed use must not hold back an edit or a deletion.
-  getRecordKeys: () => [],
+  isSilent: true,
+  getRecordKeys: getCardRecordKeys,
   getQueryKeys: getCardQueryKeys,
   send: ({ id, usedAt }, { api }) =>
     api.put("/cards/{cardId}/last-use", { params: { path: { cardId: id } }, body: { usedAt } }),

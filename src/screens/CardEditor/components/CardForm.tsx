@@ -8,9 +8,9 @@ import { saveCard } from "@api/writes/cards";
 import { Button } from "@components/buttons/Button";
 import { IconButton } from "@components/buttons/IconButton";
 import { DeleteCardSheet } from "@components/cards/DeleteCardSheet";
-import { useToast } from "@components/feedback/ToastProvider";
 import { ScreenFrame } from "@components/layout/ScreenFrame";
 import { CARD_COLORS } from "@constants/cards";
+import { useDevice } from "@device/DeviceContext";
 import { useUnsavedChangesGuard } from "@hooks/useUnsavedChangesGuard";
 import { useWriteQueue } from "@hooks/useWriteQueue";
 import type { ScannedCard } from "@navigation/routes";
@@ -28,14 +28,14 @@ type CardFormProps = {
 };
 
 function findUnusedColor(cards: LoyaltyCard[]): string {
-  const unusedColor = CARD_COLORS.find(({ value }) => cards.every(({ color }) => color !== value));
-  return (unusedColor ?? CARD_COLORS[0]).value;
+  const unusedColor = CARD_COLORS.find(({ hex }) => cards.every(({ color }) => color !== hex));
+  return (unusedColor ?? CARD_COLORS[0]).hex;
 }
 
 export function CardForm({ card, scannedCard, onSaved, onDeleted }: CardFormProps) {
   const { cards } = useCards();
   const { enqueue } = useWriteQueue();
-  const showToast = useToast();
+  const { haptics } = useDevice();
   const [cardId] = useState(() => card?.id ?? createRecordId());
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const form = useForm<CardFormValues>({
@@ -64,7 +64,8 @@ export function CardForm({ card, scannedCard, onSaved, onDeleted }: CardFormProp
   async function submitCard(values: CardFormValues) {
     const editedAt = createTimestampAfter(card?.editedAt);
     if (!(await enqueue(saveCard, { ...values, id: cardId, editedAt }))) return;
-    showToast({ message: "Card saved" });
+    // No toast: it would cover the end of a lengthwise barcode on the next screen.
+    haptics.tick();
     allowLeaving();
     onSaved(cardId);
   }

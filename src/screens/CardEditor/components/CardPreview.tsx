@@ -34,7 +34,7 @@ export function CardPreview({ storeName, number, format, color }: CardFormValues
           <ColorSchemeOverride scheme="light">
             <Icon name={format === "QR" ? "qrcode" : "barcode"} size={32} color="muted" />
             <AppText variant="caption" color="muted" align="center">
-              The barcode appears once the number is complete
+              Your barcode will appear here
             </AppText>
           </ColorSchemeOverride>
         )}

@@ -14,14 +14,14 @@ export function ColorField({ value, onChange }: ColorFieldProps) {
       <View role="radiogroup" aria-label="Colour" style={styles.grid}>
         {CARD_COLORS.map((color) => (
           <Touchable
-            key={color.value}
+            key={color.hex}
             role="radio"
             label={color.name}
-            aria-checked={color.value === value}
-            onPress={() => onChange(color.value)}
-            style={[styles.swatch, { backgroundColor: color.value }]}
+            aria-checked={color.hex === value}
+            onPress={() => onChange(color.hex)}
+            style={[styles.swatch, { backgroundColor: color.hex }]}
           >
-            {color.value === value && <Icon name="check-bold" size={22} color="white" />}
+            {color.hex === value && <Icon name="check-bold" size={22} color="white" />}
           </Touchable>
         ))}
       </View>

@@ -71,8 +71,8 @@ export function CardsSegment({ onAddCard }: { onAddCard: () => void }) {
   ) : (
     <SignedOutState
       icon="credit-card-multiple-outline"
-      title="Leave the plastic at home"
-      message="Sign in to keep your loyalty cards here, ready at the till even without signal."
+      title="No more plastic cards"
+      message="Sign in to show your loyalty cards at the till, even without signal."
     />
   );
 
