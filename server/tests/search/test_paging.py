@@ -5,11 +5,12 @@ import pytest
 from tests.search.factories import create_indexed_products, move_to_tier
 from tillfinch.categories import Category
 from tillfinch.schemas import PAGE_SIZE
-from tillfinch.search import queries
+from tillfinch.search import lexicon, tail_planning
 from tillfinch.search.models import TAIL_TIERS
 from tillfinch.search.service import MAX_PAGE
 
 WORDS = ["молоко", "молочный", "молотый", "моль", "сыр", "сырок", "milk", "milky", "mild", "tea"]
+RARE_WORDS = ["моло", "молок", "молокозавод", "молоковый", "молодой", "молотилка", "milka"]
 CATEGORIES = [Category.DAIRY_EGGS, Category.DRINKS]
 QUERIES = [
     *("м", "мо", "мол", "моло", "молоч", "молоко", "сыр", "mil", "milk"),
@@ -46,7 +47,7 @@ def products(app):
     products = create_indexed_products(
         {
             "name": " ".join(random.sample(WORDS, 2)),
-            "brand": random.choice(WORDS),
+            "brand": random.choice(WORDS + RARE_WORDS),
             "category": random.choice(CATEGORIES),
             "popularity": random.choice([0, 0, 1, 50]),
         }
@@ -57,11 +58,20 @@ def products(app):
     return products
 
 
-@pytest.mark.parametrize("max_prefix_scan_count", [0, 1_000], ids=["filtered", "indexed"])
+@pytest.mark.parametrize(
+    ("min_common_count", "max_completion_count"),
+    [
+        pytest.param(1_000, 100, id="no common completion"),
+        pytest.param(1, 100, id="only common completions"),
+        pytest.param(50, 100, id="common and rare completions"),
+        pytest.param(50, 3, id="too many completions"),
+    ],
+)
 def test_paging_yields_what_a_brute_force_scan_matches_once(
-    client, products, monkeypatch, max_prefix_scan_count
+    client, products, monkeypatch, min_common_count, max_completion_count
 ):
-    monkeypatch.setattr(queries, "MAX_PREFIX_SCAN_DOCUMENT_COUNT", max_prefix_scan_count)
+    monkeypatch.setattr(tail_planning, "MIN_COMMON_DOCUMENT_COUNT", min_common_count)
+    monkeypatch.setattr(lexicon, "MAX_LONG_PREFIX_COMPLETIONS", max_completion_count)
     cases = [(text, "") for text in QUERIES if text] + [(text, "drinks") for text in QUERIES]
 
     for query_text, category in cases:

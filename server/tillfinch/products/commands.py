@@ -19,12 +19,14 @@ from tillfinch.products.importing.fields import ProductFields
 from tillfinch.products.importing.formats import open_catalogue
 from tillfinch.products.importing.pipeline import import_catalogue
 from tillfinch.products.importing.writing import RowOutcome
-from tillfinch.search.tiers import rebalance_tiers
+from tillfinch.search.tiers import merge_pending_lists, rebalance_tiers
 from tillfinch.tabular.errors import TabularFileError
 from tillfinch.tabular.lines import DEFAULT_ENCODING
 from tillfinch.uploads.service import delete_public_images
 
 DEFAULT_WORKER_COUNT = min(os.cpu_count() or 1, 4)
+# Keeps searches fast during an import, also in the tiers that it has finished writing to.
+BATCHES_PER_INDEX_MERGE = 30
 
 cli = AppGroup("products", help="Manage the product catalogue.")
 
@@ -98,8 +100,10 @@ def _import_stream(
         overrides=overrides,
     )
     with tqdm(total=byte_count, unit="B", unit_scale=True, delay=1, mininterval=1) as progress_bar:
-        for result in results:
+        for batch_count, result in enumerate(results, 1):
             outcomes.update(result.outcomes)
+            if batch_count % BATCHES_PER_INDEX_MERGE == 0:
+                merge_pending_lists()
             delete_public_images(*result.replaced_image_urls)
             if result.rejections:
                 lines = [f"line {number}: {reason}" for number, reason in result.rejections]

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from itertools import accumulate
+from operator import attrgetter
 from typing import Protocol
 
 import orjson
@@ -82,13 +83,16 @@ def index_product(product: Product) -> None:
 
 
 def index_active_products(connection: Connection, products: Sequence[SearchableProduct]) -> None:
+    # Similar products are stored side by side, so that GIN can skip whole runs of them when a
+    # query combines common words that rarely occur together.
+    sorted_products = sorted(products, key=attrgetter("category", "name"))
     documents = [
         {
             "gtin": product.id,
             "popularity": product.popularity + POPULARITY_PER_REVIEW * product.rating_count,
             "tokens": build_tokens(product.name, product.brand, product.category),
         }
-        for product in products
+        for product in sorted_products
     ]
     connection.execute(
         _UPSERT_DOCUMENTS,

@@ -1,12 +1,17 @@
 """Word frequencies and spelling corrections, from the `search_words` table."""
 
-from collections.abc import Sequence
 from string import ascii_lowercase
+from typing import NamedTuple
 
 from sqlalchemy import text
 
 from tillfinch.database import db
+from tillfinch.search.tokens import MAX_INDEXED_PREFIX_LENGTH
 from tillfinch.search.words import is_cyrillic
+
+MAX_LONG_PREFIX_COMPLETIONS = 3_000
+# A short prefix is not expanded. Its completions only show that it is no typo.
+MAX_SHORT_PREFIX_COMPLETIONS = 20
 
 _CYRILLIC_ALPHABET = "абвгдежзийклмнопрстуфхцчшщъыьэюя"
 _LAST_CHARACTER = chr(0x10FFFF)
@@ -14,18 +19,14 @@ _LAST_CHARACTER = chr(0x10FFFF)
 _MIN_CORRECTED_PREFIX_LENGTH = 4
 # A word one edit away is a likelier correction than a longer word that starts with an edit.
 _WHOLE_WORD_BONUS = 10
-_MAX_COUNTED_COMPLETIONS = 2_000
 
-# The commonest prefixes have too many completions to add up, and need no exact count.
-_COUNT_DOCUMENTS = text(f"""
-    SELECT first_word, (
-        SELECT coalesce(sum(document_count), 0) FROM (
-            SELECT document_count FROM search_words
-            WHERE word BETWEEN first_word AND last_word LIMIT {_MAX_COUNTED_COMPLETIONS}
-        ) AS completions
+_SELECT_FREQUENCIES = text("""
+    SELECT word, document_count, false AS is_completion FROM search_words WHERE word = ANY(:words)
+    UNION ALL (
+        SELECT word, document_count, true FROM search_words
+        WHERE word BETWEEN :prefix AND :prefix || :last_character
+        ORDER BY word LIMIT :completion_limit
     )
-    FROM unnest(CAST(:first_words AS text[]), CAST(:last_words AS text[]))
-        AS bounds(first_word, last_word)
 """)
 
 _SELECT_CORRECTIONS = text(f"""
@@ -47,13 +48,29 @@ _SELECT_CORRECTIONS = text(f"""
 """)
 
 
-def count_documents(words: Sequence[str], prefix: str) -> dict[str, int]:
-    """Estimate the number of documents with each of `words`, and with `prefix` unless empty."""
-    last_words = {word: word for word in words}
-    if prefix:
-        last_words[prefix] = prefix + _LAST_CHARACTER
-    parameters = {"first_words": list(last_words), "last_words": list(last_words.values())}
-    return dict(db.session.execute(_COUNT_DOCUMENTS, parameters).all())
+class Frequencies(NamedTuple):
+    """The estimated document counts of a query's whole words and of its prefix's completions."""
+
+    document_counts: dict[str, int]
+    completions: dict[str, int]
+    has_all_completions: bool
+
+
+def load_frequencies(words: list[str], prefix: str) -> Frequencies:
+    is_long_prefix = len(prefix) > MAX_INDEXED_PREFIX_LENGTH
+    limit = MAX_LONG_PREFIX_COMPLETIONS if is_long_prefix else MAX_SHORT_PREFIX_COMPLETIONS
+    rows = db.session.execute(
+        _SELECT_FREQUENCIES,
+        {
+            "words": words,
+            "prefix": prefix,
+            "last_character": _LAST_CHARACTER,
+            "completion_limit": limit,
+        },
+    ).all()
+    document_counts = {word: count for word, count, is_completion in rows if not is_completion}
+    completions = {word: count for word, count, is_completion in rows if is_completion}
+    return Frequencies(document_counts, completions, has_all_completions=len(completions) < limit)
 
 
 def find_corrections(word: str, *, is_prefix: bool, limit: int) -> dict[str, int]:

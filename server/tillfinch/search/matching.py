@@ -33,25 +33,22 @@ _RANKING_ORDER = "score DESC, token_count, gtin"
 
 @dataclass(frozen=True)
 class Conditions:
-    """tsquery literals that a document must all match."""
+    """tsquery literals that select documents."""
 
-    # One for each word: GIN then skips ahead in a common word's entries by those of a rare one.
-    indexed: Sequence[str]
-    # Tested on the rows that the index returns.
-    filtered: Sequence[str] = ()
+    # One for each word, so that GIN skips ahead in a common word's documents by a rare word's.
+    required: Sequence[str]
+    excluded: str | None = None
 
-    def format_predicate(self) -> str:
-        # The function form of @@ cannot use the index.
-        templates = ["tokens @@ {}"] * len(self.indexed)
-        templates += ["ts_match_vq(tokens, {})"] * len(self.filtered)
-        return " AND ".join(
-            template.format(f"CAST(:{name} AS tsquery)")
-            for template, name in zip(templates, self.get_parameters(), strict=True)
-        )
-
-    def get_parameters(self) -> dict[str, str]:
-        queries = [*self.indexed, *self.filtered]
-        return {f"condition_{index}": query for index, query in enumerate(queries)}
+    def build_predicate(self, name_prefix: str = "") -> tuple[str, dict[str, str]]:
+        """Return an SQL predicate and its parameters, whose names start with `name_prefix`."""
+        parameters = {
+            f"{name_prefix}required_{index}": tsquery for index, tsquery in enumerate(self.required)
+        }
+        clauses = [f"tokens @@ CAST(:{name} AS tsquery)" for name in parameters]
+        if self.excluded:
+            parameters[f"{name_prefix}excluded"] = self.excluded
+            clauses.append(f"NOT tokens @@ CAST(:{name_prefix}excluded AS tsquery)")
+        return " AND ".join(clauses), parameters
 
 
 @dataclass(frozen=True)
@@ -74,7 +71,7 @@ def match_sorted_tiers(conditions: Conditions, boosts: Boosts, limit: int) -> li
     tier is read only once the first runs out. Any other query is ranked across both.
     """
     first_tier, second_tier = SORTED_TIERS
-    predicate = conditions.format_predicate()
+    predicate, parameters = conditions.build_predicate()
     statement = f"""
         WITH first_tier AS (
             SELECT {_RANKING_COLUMNS} FROM search_documents
@@ -93,17 +90,21 @@ def match_sorted_tiers(conditions: Conditions, boosts: Boosts, limit: int) -> li
         ORDER BY is_deferred, {_RANKING_ORDER} LIMIT :limit
     """
     limits = {"limit": limit, "first_tier_limit": max(limit, MIN_SEPARATELY_RANKED_COUNT)}
-    return _fetch_gtins(statement, {**conditions.get_parameters(), **asdict(boosts), **limits})
+    return _fetch_gtins(statement, {**parameters, **asdict(boosts), **limits})
 
 
-def match_tail_tiers(conditions: Conditions, limit: int) -> list[str]:
-    """Return up to `limit` GTINs. PostgreSQL stops at the tier in which it reaches the limit."""
-    predicate = conditions.format_predicate()
-    selects = " UNION ALL ".join(
-        f"SELECT gtin FROM search_documents WHERE tier = {tier} AND {predicate}"
-        for tier in TAIL_TIERS
-    )
-    return _fetch_gtins(f"{selects} LIMIT :limit", {**conditions.get_parameters(), "limit": limit})
+def match_tail_tiers(scans: Sequence[Conditions], limit: int) -> list[str]:
+    """Return up to `limit` GTINs, scan by scan and tier by tier. PostgreSQL stops at the limit."""
+    selects = []
+    parameters: dict[str, object] = {"limit": limit}
+    for scan_index, conditions in enumerate(scans):
+        predicate, scan_parameters = conditions.build_predicate(f"scan_{scan_index}_")
+        parameters |= scan_parameters
+        selects += [
+            f"SELECT gtin FROM search_documents WHERE tier = {tier} AND {predicate}"
+            for tier in TAIL_TIERS
+        ]
+    return _fetch_gtins(f"{' UNION ALL '.join(selects)} LIMIT :limit", parameters)
 
 
 def _fetch_gtins(statement: str, parameters: dict[str, object]) -> list[str]:

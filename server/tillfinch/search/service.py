@@ -10,10 +10,11 @@ from tillfinch.products.models import Product, ProductStatus
 from tillfinch.products.summaries import build_product_summaries
 from tillfinch.schemas import PAGE_SIZE
 from tillfinch.search.corrections import correct_query
-from tillfinch.search.lexicon import count_documents
+from tillfinch.search.lexicon import Frequencies, load_frequencies
 from tillfinch.search.matching import configure_planner, match_sorted_tiers, match_tail_tiers
 from tillfinch.search.queries import TextQuery
 from tillfinch.search.schemas import SearchPage
+from tillfinch.search.tail_planning import plan_tail_scans
 from tillfinch.tabular.cells import parse_gtin
 from tillfinch.tabular.errors import RowError
 
@@ -64,21 +65,21 @@ def _match_text(query: TextQuery, limit: int) -> list[str]:
     if len(gtins) == limit:
         return gtins
 
-    document_counts = count_documents(query.list_whole_words(), query.prefix)
-    prefix_count = document_counts.get(query.prefix, 0)
-    gtins += match_tail_tiers(query.build_conditions(prefix_count), limit - len(gtins))
+    frequencies = load_frequencies(query.list_whole_words(), query.prefix)
+    gtins += match_tail_tiers(plan_tail_scans(query, frequencies), limit - len(gtins))
     if len(gtins) < limit and (
-        corrected := correct_query(query, document_counts, has_matches=bool(gtins))
+        correction := correct_query(query, frequencies, has_matches=bool(gtins))
     ):
         # These may repeat exact matches, so `limit` of them are needed.
-        corrected_gtins = match_sorted_tiers(
-            corrected.build_conditions(), corrected.build_boosts(), limit
-        )
-        if remaining_count := limit - len(corrected_gtins):
-            conditions = corrected.build_conditions(prefix_count)
-            corrected_gtins += match_tail_tiers(conditions, remaining_count)
-        gtins += corrected_gtins
+        gtins += _match_all_tiers(*correction, limit)
     return list(dict.fromkeys(gtins))[:limit]
+
+
+def _match_all_tiers(query: TextQuery, frequencies: Frequencies, limit: int) -> list[str]:
+    gtins = match_sorted_tiers(query.build_conditions(), query.build_boosts(), limit)
+    if len(gtins) < limit:
+        gtins += match_tail_tiers(plan_tail_scans(query, frequencies), limit - len(gtins))
+    return gtins
 
 
 def _load_active_products(gtins: list[str]) -> list[Product]:
