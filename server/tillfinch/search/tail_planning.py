@@ -4,7 +4,6 @@ The matches are the same as for `TextQuery.build_conditions`.
 """
 
 import math
-from os.path import commonprefix
 from typing import NamedTuple
 
 from tillfinch.search.lexicon import Frequencies
@@ -77,7 +76,7 @@ def _sort_terms(terms: list[_Term]) -> list[str]:
 
 def _format_covering_match(word: str, common_words: tuple[str, ...]) -> str:
     """Match `word` by its shortest prefix that no common word has, which many rare words share."""
-    shared_length = max(len(commonprefix([word, common_word])) for common_word in common_words)
-    if shared_length == len(word):
-        return format_word_token(word)
-    return format_prefix_match(word[: shared_length + 1])
+    for length in range(MAX_INDEXED_PREFIX_LENGTH + 1, len(word) + 1):
+        if not any(common_word.startswith(word[:length]) for common_word in common_words):
+            return format_prefix_match(word[:length])
+    return format_word_token(word)
