@@ -95,7 +95,7 @@ test("a card reaches a second phone, which shows it after a cold start offline",
   await getButton(secondPage, "Greenmart").click();
 
   await expectScannableCard(secondPage, "2900000148215");
-  await expect(secondPage.getByText("Offline")).toBeVisible();
+  await expect(secondPage.getByText("Offline", { exact: true })).toBeVisible();
   await expect(getButton(secondPage, "2 coupons for this store")).toBeVisible();
   await secondPage.close();
 });

@@ -59,6 +59,14 @@ it.each([
   expect(app.api.getRequests(SAVE_ROUTE)).toEqual([]);
 });
 
+it("points out a pasted space, which would change the barcode", async () => {
+  await openNewCard();
+
+  await fillCard("CODE128", "00415508 ");
+
+  expect(screen.getByText(/space at the start or end/)).toBeOnTheScreen();
+});
+
 it("names both missing fields at once", async () => {
   await openNewCard();
 

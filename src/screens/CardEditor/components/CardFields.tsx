@@ -22,6 +22,8 @@ const NUMBER_INPUT_PROPS: Record<CardFormat, { keyboardType: KeyboardTypeOptions
     QR: { keyboardType: "default", hint: "Up to 40 characters of any kind." },
   };
 
+const OUTER_SPACE_HINT = "The space at the start or end will be part of the barcode.";
+
 export function CardFields({ form }: { form: UseFormReturn<CardFormValues> }) {
   const { control, setValue, setFocus, trigger } = form;
   const navigation = useNavigation();
@@ -29,6 +31,7 @@ export function CardFields({ form }: { form: UseFormReturn<CardFormValues> }) {
     control,
     name: ["storeName", "number", "format", "color"],
   });
+  const { keyboardType, hint } = NUMBER_INPUT_PROPS[format];
 
   function changeFormat(newFormat: CardFormat) {
     setValue("format", newFormat, { shouldDirty: true });
@@ -68,7 +71,8 @@ export function CardFields({ form }: { form: UseFormReturn<CardFormValues> }) {
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        {...NUMBER_INPUT_PROPS[format]}
+        keyboardType={keyboardType}
+        hint={number === number.trim() ? hint : OUTER_SPACE_HINT}
       />
       <ColorField
         value={color}

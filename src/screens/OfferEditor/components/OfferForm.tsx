@@ -14,6 +14,7 @@ import { FormTextField } from "@components/forms/FormTextField";
 import { SwitchRow } from "@components/forms/SwitchRow";
 import { ScreenFrame } from "@components/layout/ScreenFrame";
 import { StoreSuggestions } from "@components/stores/StoreSuggestions";
+import { sizes } from "@constants/theme";
 import { useToday } from "@hooks/useToday";
 import { useUnsavedChangesGuard } from "@hooks/useUnsavedChangesGuard";
 import { createRecordId } from "@utils/createRecordId";
@@ -86,7 +87,7 @@ export function OfferForm({ offer }: { offer?: Offer }) {
         placeholder="15% off fruit and vegetables"
         multiline
         characterLimit={MAX_TITLE_LENGTH}
-        inputStyle={{ minHeight: 48 }}
+        inputStyle={{ minHeight: sizes.control }}
       />
       <FormTextField
         control={control}

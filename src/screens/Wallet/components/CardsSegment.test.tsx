@@ -35,6 +35,17 @@ it("moves a shown card to the top, offline and across a restart", async () => {
   expect(secondTile).toHaveAccessibleName("Greenmart, ending in 4821");
 });
 
+it("does not count a shown card as a waiting change", async () => {
+  const app = await openWallet();
+  await findTiles();
+  await app.setOffline(true);
+
+  await pressButton(/^Cornerly/);
+  await pressButton("Back");
+
+  expect(screen.getByText("Offline")).toBeOnTheScreen();
+});
+
 it("opens a card from a cold start offline in two taps, before Wallet was ever opened", async () => {
   const app = await renderApp({ account: "member" });
   await screen.findByRole("tab", { name: "Wallet" });

@@ -18,6 +18,26 @@ async function listStoreHeadings() {
   return headings.map(({ props }) => props.children);
 }
 
+/** Leaves the timers real, since the running app already holds some. */
+function setPhoneTime(now: Date) {
+  jest.useFakeTimers({
+    now,
+    doNotFake: [
+      "cancelAnimationFrame",
+      "clearImmediate",
+      "clearInterval",
+      "clearTimeout",
+      "nextTick",
+      "performance",
+      "queueMicrotask",
+      "requestAnimationFrame",
+      "setImmediate",
+      "setInterval",
+      "setTimeout",
+    ],
+  });
+}
+
 afterEach(() => jest.useRealTimers());
 
 it("groups a guest's coupons by store, alphabetically", async () => {
@@ -57,7 +77,7 @@ it("shows a cached offer on its last day, and not on the next", async () => {
   await app.setOffline(true);
   await app.setAppState("background");
 
-  jest.useFakeTimers({ now: addDays(new Date(), 1), advanceTimers: true });
+  setPhoneTime(addDays(new Date(), 1));
   await app.setAppState("active");
 
   expect(screen.queryByText("Last chance")).toBeNull();
