@@ -1,6 +1,7 @@
 import { type ChildProcess, execFile, spawn } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
+import { rm } from "node:fs/promises";
 import { type AddressInfo, createServer } from "node:net";
 import path from "node:path";
 import { setTimeout } from "node:timers/promises";
@@ -31,9 +32,8 @@ async function findFreePorts(count: number): Promise<number[]> {
   return ports;
 }
 
-/** Returns the address of a new database on the PostgreSQL server that `DATABASE_URL` names. */
-function createDatabaseUrl(): string {
-  const name = `tillfinch_e2e_${randomUUID().slice(0, 8)}`;
+/** Returns the address of the database `name` on the PostgreSQL server that `DATABASE_URL` names. */
+function getDatabaseUrl(name: string): string {
   const serverUrl = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
   return serverUrl.replace(/^(.*?:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 }
@@ -43,12 +43,14 @@ export async function createDevServer() {
   const [port, smtpPort, mailboxPort] = await findFreePorts(3);
   const url = `http://127.0.0.1:${port}`;
   const api = createClient<paths>({ baseUrl: url });
+  const databaseName = `tillfinch_e2e_${randomUUID().slice(0, 8)}`;
+  const uploadsDirectory = path.join(SERVER_DIRECTORY, "instance", databaseName);
   const processOptions = {
     cwd: SERVER_DIRECTORY,
     env: {
       ...process.env,
       API_HOST: "127.0.0.1",
-      DATABASE_URL: createDatabaseUrl(),
+      DATABASE_URL: getDatabaseUrl(databaseName),
       REDIS_URL: "",
     },
   };
@@ -132,6 +134,7 @@ export async function createDevServer() {
     async dispose() {
       await stop();
       await promisify(execFile)(PYTHON_PATH, ["-m", "dev", "--drop-database"], processOptions);
+      await rm(uploadsDirectory, { force: true, recursive: true });
     },
   };
 }
