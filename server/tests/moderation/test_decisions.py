@@ -179,6 +179,32 @@ def test_a_superseded_decision_cannot_be_undone(moderator_client, post_decision,
     assert undo_decision(moderator_client, approval).status_code == 409
 
 
+def test_a_decision_cannot_be_undone_after_a_later_one_with_the_same_result(
+    moderator_client, post_decision, review
+):
+    first_approval = post_decision(review, "approve")
+    add_flags(review)
+    post_decision(review, "approve")
+
+    assert undo_decision(moderator_client, first_approval).status_code == 409
+
+
+def test_the_log_offers_to_undo_only_the_latest_decision(moderator_client, post_decision, review):
+    for decision in ("hide", "approve", "hide"):
+        post_decision(review, decision)
+
+    assert [entry["canUndo"] for entry in get_log(moderator_client)] == [True, False, False]
+
+
+def test_decisions_can_be_undone_in_reverse_order(moderator_client, post_decision, review):
+    decisions = [post_decision(review, decision) for decision in ("hide", "approve")]
+
+    for decision in reversed(decisions):
+        undo_decision(moderator_client, decision)
+
+    assert get_status(review) == "flagged"
+
+
 def test_undo_does_not_make_a_catalogue_product_pending(moderator_client, post_decision, product):
     approval = post_decision(product, "approve")
     product.source = ProductSource.CATALOGUE

@@ -2,10 +2,11 @@ from uuid import uuid4
 
 import pytest
 
-from tests.moderation.helpers import create_price, get_status
+from tests.moderation.helpers import create_price, get_queue, get_status
 from tests.reviews.factories import add_flags, create_review
 from tests.reviews.helpers import get_event_names, get_notice_texts, get_reviews
 from tillfinch.moderation.schemas import TargetKind
+from tillfinch.prices.models import PriceFlagReason, PriceStatus
 
 
 @pytest.fixture(params=[TargetKind.REVIEW, TargetKind.PRICE])
@@ -28,6 +29,16 @@ def test_three_flags_set_a_target_to_flagged(kind, target, count, expected_statu
     add_flags(target, kind, count)
 
     assert get_status(target) == expected_status
+
+
+def test_an_approved_outlier_that_members_flag_is_no_longer_an_outlier(moderator_client):
+    price = create_price(status=PriceStatus.FLAGGED, flag_reason=PriceFlagReason.OUTLIER)
+    moderator_client.post(f"/moderation/price-{price.id}/approve")
+
+    add_flags(price, TargetKind.PRICE)
+
+    [item] = get_queue(moderator_client)
+    assert item["price"]["flagReason"] is None
 
 
 def test_one_member_counts_once(kind, target, moderator_client):

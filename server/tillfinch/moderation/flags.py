@@ -17,6 +17,7 @@ from tillfinch.moderation.targets import (
     lock_target,
     set_target_status,
 )
+from tillfinch.prices.models import PriceEntry
 from tillfinch.users.models import User
 
 FLAG_THRESHOLD = 3
@@ -34,6 +35,9 @@ def add_flag(user: User, kind: TargetKind, key: UUID, reason: FlagReason) -> Non
         .on_conflict_do_nothing()
     )
     if target.status == "visible" and _count_open_flags(target) >= FLAG_THRESHOLD:
+        if isinstance(target, PriceEntry):
+            # A moderator has overruled the reason for which the price was saved as flagged.
+            target.flag_reason = None
         set_target_status(target, "flagged")
     elif target.status == "flagged":
         publish_moderation_change()

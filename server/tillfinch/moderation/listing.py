@@ -9,7 +9,7 @@ from tillfinch.database import db
 from tillfinch.moderation.items import build_items
 from tillfinch.moderation.models import ModerationAction
 from tillfinch.moderation.schemas import ModerationLogEntry, ModerationLogPage, ModerationQueuePage
-from tillfinch.moderation.service import can_undo
+from tillfinch.moderation.service import list_undoable_actions
 from tillfinch.moderation.targets import load_targets
 from tillfinch.prices.models import PriceEntry
 from tillfinch.products.models import Product
@@ -65,6 +65,7 @@ def list_log_entries(query: PageQuery) -> ModerationLogPage:
 def _build_log_entries(actions: Sequence[ModerationAction]) -> list[ModerationLogEntry]:
     targets = load_targets({action.target_id for action in actions})
     items = build_items(targets.values())
+    undoable_actions = list_undoable_actions(targets)
     return [
         ModerationLogEntry(
             id=action.id,
@@ -72,7 +73,7 @@ def _build_log_entries(actions: Sequence[ModerationAction]) -> list[ModerationLo
             moderator_name=action.moderator.display_name if action.moderator else None,
             created_at=action.created_at,
             undone_at=action.undone_at,
-            can_undo=action.target_id in targets and can_undo(action, targets[action.target_id]),
+            can_undo=action in undoable_actions,
             item=items.get(action.target_id),
         )
         for action in actions

@@ -1,8 +1,10 @@
 """Moderators' decisions, and undoing them."""
 
+from collections.abc import Mapping
 from uuid import UUID
 
 from sqlalchemy import select, update
+from sqlalchemy.dialects.postgresql import distinct_on
 
 from tillfinch.database import db, get_utc_now
 from tillfinch.errors import ApiError
@@ -24,9 +26,9 @@ def apply_decision(
 ) -> ModerationAction:
     """Approve or hide a target, and log it. Repeating a decision returns the earlier action."""
     target = lock_target(target_id)
-    last_action = _find_last_action(target_id)
-    if last_action and last_action.decision is decision and can_undo(last_action, target):
-        return last_action
+    for current_action in list_undoable_actions({target_id: target}):
+        if current_action.decision is decision:
+            return current_action
     if revision is not None and revision != get_revision(target):
         message = "This was edited or decided after you loaded it. Check it again."
         raise ApiError(409, "item_changed", message)
@@ -51,7 +53,7 @@ def undo_action(moderator: User, action_id: UUID) -> None:
     if action.undone_at:
         return
     target = lock_target(action.target_id)
-    if not can_undo(action, target):
+    if action not in list_undoable_actions({action.target_id: target}):
         raise ApiError(409, "item_changed", "This has changed since, so it can't be undone.")
     action.undone_at = get_utc_now()
     action.undone_by_id = moderator.id
@@ -60,27 +62,32 @@ def undo_action(moderator: User, action_id: UUID) -> None:
     db.session.commit()
 
 
-def can_undo(action: ModerationAction, target: Target) -> bool:
-    """Return whether `action` is still what determines the status of `target`."""
+def list_undoable_actions(targets_by_id: Mapping[str, Target]) -> list[ModerationAction]:
+    """Return each target's latest action, if that still determines the target's status."""
+    latest_actions = db.session.scalars(
+        select(ModerationAction)
+        .where(
+            ModerationAction.target_id.in_(list(targets_by_id)),
+            ModerationAction.undone_at.is_(None),
+        )
+        .ext(distinct_on(ModerationAction.target_id))
+        .order_by(ModerationAction.target_id, ModerationAction.created_at.desc())
+    )
+    return [
+        action
+        for action in latest_actions
+        if _is_in_effect(action, targets_by_id[action.target_id])
+    ]
+
+
+def _is_in_effect(action: ModerationAction, target: Target) -> bool:
     is_replaced_submission = (
         isinstance(target, Product)
         and target.source is ProductSource.CATALOGUE
         and action.previous_status == ProductStatus.PENDING
     )
-    return (
-        action.undone_at is None
-        and target.status == get_decided_status(target, action.decision)
-        and not is_replaced_submission
-    )
-
-
-def _find_last_action(target_id: str) -> ModerationAction | None:
-    return db.session.scalar(
-        select(ModerationAction)
-        .filter_by(target_id=target_id, undone_at=None)
-        .order_by(ModerationAction.created_at.desc())
-        .limit(1)
-    )
+    has_decided_status = target.status == get_decided_status(target, action.decision)
+    return has_decided_status and not is_replaced_submission
 
 
 def _reassign_flags(target: Target, from_action_id: UUID | None, to_action_id: UUID | None) -> None:
