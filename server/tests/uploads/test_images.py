@@ -57,7 +57,7 @@ def test_removes_all_metadata():
     ],
 )
 def test_converts_each_color_mode(image_format, mode, color, expected_level):
-    image = convert_image(create_image_bytes((200, 200), image_format, mode, color))
+    image = convert_image(create_image_bytes((800, 800), image_format, mode, color))
 
     assert image.getpixel((0, 0)) == pytest.approx((expected_level,) * 3, abs=3)
 

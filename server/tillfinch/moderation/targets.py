@@ -27,6 +27,7 @@ from tillfinch.reviews.models import Review, ReviewStatus
 from tillfinch.reviews.notices import create_product_notice
 from tillfinch.reviews.service import set_review_status
 from tillfinch.search.indexing import index_product
+from tillfinch.uploads.service import restore_public_images, withdraw_public_images
 
 Target = Review | PriceEntry | Product
 
@@ -121,9 +122,18 @@ def set_target_status(target: Target, status: str) -> None:
         set_price_status(target, PriceStatus(status))
         _publish_status_change(target, _PRICE_NOTICES[target.status])
     else:
-        target.status = ProductStatus(status)
-        index_product(target)
+        _set_product_status(target, ProductStatus(status))
         _publish_status_change(target, _PRODUCT_NOTICES[target.status])
+
+
+def _set_product_status(product: Product, status: ProductStatus) -> None:
+    product.status = status
+    index_product(product)
+    # The files move under the row lock, so that concurrent decisions move them in commit order.
+    if status is ProductStatus.HIDDEN:
+        withdraw_public_images(product.image_url, product.thumbnail_url)
+    else:
+        restore_public_images(product.image_url, product.thumbnail_url)
 
 
 def _publish_status_change(target: Target, notice_template: str) -> None:

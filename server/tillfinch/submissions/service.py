@@ -7,7 +7,12 @@ from tillfinch.errors import ApiError
 from tillfinch.events.publishing import publish_moderation_change, publish_product_change
 from tillfinch.products.models import Product, ProductSource, ProductStatus
 from tillfinch.submissions.schemas import ProductSubmission
-from tillfinch.uploads.service import PublicImage, delete_public_images, store_public_image
+from tillfinch.uploads.service import (
+    PublicImage,
+    delete_public_images,
+    read_public_image,
+    store_public_image,
+)
 from tillfinch.users.models import User
 
 
@@ -18,10 +23,11 @@ def submit_product(user: User, submission: ProductSubmission) -> Product:
     unused_urls: list[str | None] = [image.url, image.thumbnail_url] if image else []
     try:
         product = _lock_or_insert_product(user, submission)
-        is_replay = _is_same_submission(product, user, submission)
-        if product.status is ProductStatus.ACTIVE and is_replay:
+        has_same_details = _has_same_details(product, user, submission)
+        if product.status is ProductStatus.ACTIVE and has_same_details:
             return product
-        _check_replaceable(product, user, is_replay)
+        is_unchanged = has_same_details and _has_same_photo(product, image)
+        _check_replaceable(product, user, is_unchanged)
         replaced_urls = [product.image_url, product.thumbnail_url]
         _apply_submission(product, user, submission, image)
         db.session.commit()
@@ -47,7 +53,7 @@ def _lock_or_insert_product(user: User, submission: ProductSubmission) -> Produc
     return db.session.get_one(Product, submission.gtin, with_for_update={"key_share": True})
 
 
-def _is_same_submission(product: Product, user: User, submission: ProductSubmission) -> bool:
+def _has_same_details(product: Product, user: User, submission: ProductSubmission) -> bool:
     return (
         product.submitted_by_id == user.id
         and product.name == submission.name
@@ -56,7 +62,11 @@ def _is_same_submission(product: Product, user: User, submission: ProductSubmiss
     )
 
 
-def _check_replaceable(product: Product, user: User, is_replay: bool) -> None:
+def _has_same_photo(product: Product, image: PublicImage | None) -> bool:
+    return read_public_image(product.image_url) == read_public_image(image.url if image else None)
+
+
+def _check_replaceable(product: Product, user: User, is_unchanged: bool) -> None:
     if product.status is ProductStatus.ACTIVE:
         raise ApiError(409, "product_exists", "This product is already in the catalogue.")
     if product.status is ProductStatus.PENDING and product.submitted_by_id != user.id:
@@ -66,7 +76,7 @@ def _check_replaceable(product: Product, user: User, is_replay: bool) -> None:
         if product.source is ProductSource.CATALOGUE:
             message = "A moderator removed this product from the catalogue."
             raise ApiError(409, "product_removed", message)
-        if is_replay:
+        if is_unchanged:
             message = "A moderator didn't accept these details. Correct them and try again."
             raise ApiError(409, "product_rejected", message)
 

@@ -1,6 +1,7 @@
 """Storage of uploaded images. Each file has a random name and never changes."""
 
 from collections.abc import Sequence
+from contextlib import suppress
 from dataclasses import dataclass
 from pathlib import Path
 from threading import BoundedSemaphore
@@ -20,7 +21,8 @@ PUBLIC_IMAGE_SIDE = 1200
 THUMBNAIL_SIDE = 256
 # Large enough to read a long receipt.
 PRIVATE_IMAGE_SIDE = 3000
-PUBLIC_CACHE_SECONDS = 365 * 24 * 60 * 60
+# Also how long a cache can go on serving a photo that a moderator has withdrawn.
+PUBLIC_CACHE_SECONDS = 24 * 60 * 60
 
 # Bounds memory use: a 50-megapixel PNG decodes to 200 MB.
 _conversion_semaphore = BoundedSemaphore(2)
@@ -38,6 +40,10 @@ def create_size_error() -> ApiError:
 
 def _get_public_directory() -> Path:
     return get_settings().uploads_directory.resolve() / "public"
+
+
+def _get_withdrawn_directory() -> Path:
+    return get_settings().uploads_directory.resolve() / "withdrawn"
 
 
 def _get_private_directory() -> Path:
@@ -85,11 +91,42 @@ def send_public_image(file_name: str) -> Response:
     return response
 
 
+def _list_file_names(urls: Sequence[str | None]) -> list[str]:
+    """Skip None and addresses on other hosts."""
+    return [Path(url).name for url in urls if url and url.startswith(PUBLIC_URL_PREFIX)]
+
+
+def _move_images(urls: Sequence[str | None], source: Path, destination: Path) -> None:
+    for file_name in _list_file_names(urls):
+        destination.mkdir(parents=True, exist_ok=True)
+        with suppress(FileNotFoundError):
+            (source / file_name).rename(destination / file_name)
+
+
+def withdraw_public_images(*urls: str | None) -> None:
+    """Stop serving `urls`, and keep their files for `restore_public_images`."""
+    _move_images(urls, _get_public_directory(), _get_withdrawn_directory())
+
+
+def restore_public_images(*urls: str | None) -> None:
+    _move_images(urls, _get_withdrawn_directory(), _get_public_directory())
+
+
+def _list_image_paths(*urls: str | None) -> list[Path]:
+    """Return the existing files behind `urls`, whether served or withdrawn."""
+    directories = (_get_public_directory(), _get_withdrawn_directory())
+    paths = (directory / name for name in _list_file_names(urls) for directory in directories)
+    return [path for path in paths if path.exists()]
+
+
+def read_public_image(url: str | None) -> bytes | None:
+    paths = _list_image_paths(url)
+    return paths[0].read_bytes() if paths else None
+
+
 def delete_public_images(*urls: str | None) -> None:
-    """Delete the files behind `urls`, skipping None and addresses on other hosts."""
-    for url in urls:
-        if url and url.startswith(PUBLIC_URL_PREFIX):
-            (_get_public_directory() / Path(url).name).unlink(missing_ok=True)
+    for path in _list_image_paths(*urls):
+        path.unlink(missing_ok=True)
 
 
 def store_private_image(file: FileStorage) -> str:
@@ -100,9 +137,7 @@ def store_private_image(file: FileStorage) -> str:
 
 def send_private_image(file_name: str) -> Response:
     """The caller checks that the current user owns `file_name`."""
-    response = send_from_directory(_get_private_directory(), file_name)
-    response.cache_control.private = True
-    return response
+    return send_from_directory(_get_private_directory(), file_name)
 
 
 def delete_private_image(file_name: str) -> None:
