@@ -15,6 +15,8 @@ from tillfinch.receipts.models import (
     Receipt,
     ReceiptItem,
 )
+from tillfinch.uploads import service as uploads_service
+from tillfinch.uploads.images import convert_to_jpegs
 
 
 @pytest.fixture
@@ -61,6 +63,28 @@ def test_a_replaced_photo_is_deleted(member_client, receipt_url, list_stored_pho
 def test_a_refused_upload_keeps_the_earlier_photo(member_client, receipt_url):
     assert upload_photo(member_client, receipt_url, b"not an image").status_code == 415
     assert get_photo_size(member_client, receipt_url) == (64, 48)
+
+
+def test_a_photo_is_converted_without_holding_a_database_connection(
+    member_client, receipt_url, monkeypatch
+):
+    connection_counts = []
+
+    def convert_and_count(content, max_sides):
+        connection_counts.append(db.engine.pool.checkedout())
+        return convert_to_jpegs(content, max_sides)
+
+    monkeypatch.setattr(uploads_service, "convert_to_jpegs", convert_and_count)
+    db.session.commit()
+
+    upload_photo(member_client, receipt_url, create_image_bytes())
+
+    assert connection_counts == [0]
+
+
+def test_a_photo_for_a_deleted_receipt_is_not_kept(member_client, list_stored_photos):
+    assert upload_photo(member_client, "/receipts/1-1-1", create_image_bytes()).status_code == 404
+    assert list_stored_photos() == []
 
 
 def test_a_removed_photo_is_deleted(member_client, receipt_url, list_stored_photos):

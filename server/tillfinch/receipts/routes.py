@@ -117,7 +117,7 @@ def delete_item(path: ReceiptItemPath) -> None:
 
 @blueprint.put("/receipts/<id>/photo", security=MEMBER, responses={204: None})
 def attach_photo(path: ReceiptPath, form: ReceiptPhotoForm) -> None:
-    service.attach_photo(_lock_receipt(path), form.photo)
+    service.attach_photo(get_current_user().id, path.id, form.photo)
 
 
 @blueprint.get("/receipts/<id>/photo", security=MEMBER, responses={200: JPEG_RESPONSE})

@@ -13,7 +13,7 @@ from tillfinch.receipts.fiscal_documents import MAX_ITEM_NAME_LENGTH, MAX_QUANTI
 from tillfinch.receipts.models import ReceiptState
 from tillfinch.receipts.months import MONTH_PATTERN
 from tillfinch.schemas import ApiModel, Gtin, Page, PageQuery, RequestModel
-from tillfinch.stores.names import clean_store_name
+from tillfinch.stores.schemas import TypedStoreName
 from tillfinch.uploads.requests import PhotoFile
 
 
@@ -46,7 +46,6 @@ WallClockTime = Annotated[
 Month = Annotated[str, Field(pattern=MONTH_PATTERN)]
 FiscalNumber = Annotated[str, Field(pattern=FISCAL_NUMBER_PATTERN)]
 AmountMinor = Annotated[int, Field(ge=0, le=MAX_AMOUNT_MINOR)]
-StoreName = Annotated[str, AfterValidator(clean_store_name)]
 ItemName = Annotated[str, Field(max_length=MAX_ITEM_NAME_LENGTH), AfterValidator(_clean_item_name)]
 Quantity = Annotated[
     Decimal,
@@ -87,11 +86,11 @@ class ReceiptCreation(RequestModel):
     purchased_at: Annotated[WallClockTime, AfterValidator(_validate_purchase_time)]
     total_minor: AmountMinor
     op_type: int = Field(default=1, ge=1, le=4)
-    store_name: StoreName | None = None
+    store_name: TypedStoreName | None = None
 
 
 class ReceiptUpdate(RequestModel):
-    store_name: StoreName
+    store_name: TypedStoreName
 
 
 class ReceiptItemCreation(RequestModel):

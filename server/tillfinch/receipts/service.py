@@ -89,10 +89,17 @@ def rename_store(receipt: Receipt, store_name: str) -> None:
     commit_receipt(receipt)
 
 
-def attach_photo(receipt: Receipt, photo: FileStorage) -> None:
-    _delete_photo_file(receipt.photo_file_name)
-    receipt.photo_file_name = store_private_image(photo)
-    commit_receipt(receipt)
+def attach_photo(user_id: UUID, public_id: str, photo: FileStorage) -> None:
+    # Converted before the row is locked, since a large photo takes seconds.
+    file_name = store_private_image(photo)
+    try:
+        receipt = get_receipt(user_id, public_id, lock=True)
+        _delete_photo_file(receipt.photo_file_name)
+        receipt.photo_file_name = file_name
+        commit_receipt(receipt)
+    except Exception:
+        delete_private_image(file_name)
+        raise
 
 
 def remove_photo(receipt: Receipt) -> None:
