@@ -1,77 +1,12 @@
-from io import BytesIO
-from uuid import uuid4
-
 import pytest
 
-from tests.access.route_table import ROUTES
-from tests.factories import ProductFactory, UserFactory, create_gtin
-from tests.offers.factories import OfferFactory
-from tests.prices.factories import PriceEntryFactory
-from tests.uploads.factories import create_image_bytes
-from tillfinch.prices.dates import get_today
-from tillfinch.prices.models import PriceStatus
-
-
-def _fill_placeholders(template, values):
-    if isinstance(template, dict):
-        return {key: _fill_placeholders(value, values) for key, value in template.items()}
-    return template.format(**values) if isinstance(template, str) else template
-
-
-def _send_request(client, route_name, values):
-    route = ROUTES[route_name]
-    method, path = route_name.split()
-    path = path.replace("{id}", "{targetId}" if "moderation" in path else "{receiptId}")
-    options = {"method": method, "query_string": _fill_placeholders(route.query, values)}
-    if route.form is not None:
-        color = "blue" if "receipts" in path else "red"
-        photo = (BytesIO(create_image_bytes(color=color)), "photo.jpg")
-        options["data"] = _fill_placeholders(route.form, values) | {"photo": photo}
-    elif route.body is not None:
-        options["json"] = _fill_placeholders(route.body, values)
-    return client.open(path.format(**values), **options)
+from tests.access.records import create_records, send_route_request
+from tests.factories import UserFactory
 
 
 @pytest.fixture
 def send_request(member_client, moderator_client, create_client):
     """Gives `member` a record of every kind, and returns a function that calls a route on them."""
-    product = ProductFactory()
-    flagged_price, approved_price = PriceEntryFactory.create_batch(
-        2, gtin=product.id, status=PriceStatus.FLAGGED
-    )
-    approval = moderator_client.post(f"/moderation/price-{approved_price.id}/approve")
-    values = {
-        "gtin": product.id,
-        "newGtin": create_gtin(900_000_000),
-        "today": get_today().isoformat(),
-        "cardId": uuid4(),
-        "itemId": uuid4(),
-        "newPriceId": uuid4(),
-        "priceId": approved_price.id,
-        "offerId": OfferFactory().id,
-        "targetId": f"price-{flagged_price.id}",
-        "actionId": approval.json["actionId"],
-        "marker": "owner-secret",
-    }
-    review_author_client = create_client(UserFactory())
-    values["reviewId"] = _send_request(review_author_client, "POST /reviews", values).json["id"]
-    values["receiptId"] = _send_request(member_client, "POST /receipts", values).json["id"]
-    for route_name in (
-        "POST /receipts/{id}/items",
-        "PATCH /receipts/{id}/items/{itemId}",
-        "PUT /receipts/{id}/photo",
-        "PUT /cards/{cardId}",
-        "PUT /me/saved-offers/{offerId}",
-        "POST /reviews",
-        "POST /reviews/{reviewId}/thanks",
-        "POST /reviews/{reviewId}/flags",
-        "POST /prices",
-        "POST /prices/{priceId}/flags",
-        "POST /products",
-    ):
-        response = _send_request(member_client, route_name, values)
-        assert response.status_code < 300, (route_name, response.json)
-    image_url = member_client.get(f"/products/{values['newGtin']}").json["imageUrl"]
-    values["fileName"] = image_url.rsplit("/")[-1]
-
-    return lambda client, route_name: _send_request(client, route_name, values | {"marker": "new"})
+    values = create_records(member_client, create_client(UserFactory()), moderator_client)
+    values["marker"] = "new"
+    return lambda client, route_name: send_route_request(client, route_name, values)

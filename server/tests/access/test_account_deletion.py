@@ -65,7 +65,9 @@ def test_every_user_id_column_is_a_foreign_key(app):
 def test_deleted_account_s_token_fails(member_client):
     member_client.delete("/me")
 
-    assert member_client.get("/me").status_code == 401
+    response = member_client.get("/me")
+
+    assert (response.status_code, response.json["error"]["code"]) == (401, "account_deleted")
 
 
 def test_database_keeps_no_trace_of_the_account(client, member, member_client, send_request):

@@ -81,6 +81,11 @@ def test_another_member_neither_sees_nor_changes_private_records(
     assert read_owner_records() == records_before
 
 
+@pytest.mark.parametrize("route_name", OWNER_READ_ROUTES)
+def test_no_cache_may_store_a_private_record(member_client, send_request, route_name):
+    assert send_request(member_client, route_name).cache_control.no_store
+
+
 @for_each_route
 def test_moderator_reaches_moderator_routes_but_no_private_record(
     member, moderator_client, send_request, route_name

@@ -18,7 +18,9 @@ def test_token_holds_the_role_and_lasts_90_days(moderator):
 def test_expired_token_fails(member, create_client, monkeypatch):
     monkeypatch.setattr(tokens, "TOKEN_LIFETIME", timedelta(seconds=-1))
 
-    assert create_client(member).get("/me").status_code == 401
+    response = create_client(member).get("/me")
+
+    assert (response.status_code, response.json["error"]["code"]) == (401, "unauthorized")
 
 
 def test_token_signed_with_another_key_fails(member_client, override_settings):

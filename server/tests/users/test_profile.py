@@ -7,7 +7,13 @@ def test_display_name_is_trimmed(member_client):
     assert member_client.patch("/me", json={"displayName": " Оля "}).json["displayName"] == "Оля"
 
 
-@pytest.mark.parametrize("display_name", ["  ", "x" * 41, "a\0b"])
+def test_display_name_is_one_line(member_client):
+    response = member_client.patch("/me", json={"displayName": "Anna\n\n\nK."})
+
+    assert response.json["displayName"] == "Anna K."
+
+
+@pytest.mark.parametrize("display_name", ["  ", "\u200b", "x" * 41, "a\0b"])
 def test_invalid_display_name_is_refused(member_client, display_name):
     assert member_client.patch("/me", json={"displayName": display_name}).status_code == 422
 
@@ -44,6 +50,14 @@ def test_command_grants_the_moderator_role(app, member, member_client):
     app.test_cli_runner().invoke(args=["users", "set-role", member.email.upper(), "moderator"])
 
     assert member_client.get("/me").json["role"] == "moderator"
+
+
+def test_command_finds_an_email_with_a_cyrillic_domain(app, create_client):
+    user = UserFactory(email="anna@xn--80a1acny.xn--p1ai")
+
+    app.test_cli_runner().invoke(args=["users", "set-role", "anna@почта.рф", "moderator"])
+
+    assert create_client(user).get("/me").json["role"] == "moderator"
 
 
 def test_command_reports_an_unknown_email(app):

@@ -2,10 +2,10 @@
 
 from typing import Any, cast
 
-from flask import g, request
+from flask import Response, g, request
 from flask_openapi import OpenAPI
 
-from tillfinch.auth.tokens import find_user_by_token
+from tillfinch.auth.tokens import create_unauthorized_error, get_user_by_token
 from tillfinch.errors import ApiError
 from tillfinch.users.models import User
 
@@ -30,7 +30,7 @@ def find_current_user() -> User | None:
 def get_current_user() -> User:
     user = find_current_user()
     if user is None:
-        raise ApiError(401, "unauthorized", "Sign in to continue.")
+        raise create_unauthorized_error()
     return user
 
 
@@ -43,10 +43,17 @@ def _enforce_security(security: Security | None) -> None:
     if authorization is None and security == GUEST:
         return
     if authorization is not None and authorization.token:
-        g.user = find_user_by_token(authorization.token)
+        g.user = get_user_by_token(authorization.token)
     user = get_current_user()
     if security == MODERATOR and not user.is_moderator:
         raise ApiError(403, "forbidden", "Only moderators can do this.")
+
+
+def _forbid_caching(response: Response) -> Response:
+    """Keep accounts' data out of the phone's HTTP cache, which outlives a sign-out."""
+    if not response.cache_control.public:
+        response.cache_control.no_store = True
+    return response
 
 
 def register_access_control(app: OpenAPI) -> None:
@@ -61,3 +68,5 @@ def register_access_control(app: OpenAPI) -> None:
     def check_access() -> None:
         if request.endpoint is not None and request.method != "OPTIONS":
             _enforce_security(security_by_endpoint.get(request.endpoint))
+
+    app.after_request(_forbid_caching)

@@ -5,6 +5,7 @@ import jwt
 
 from tillfinch.config import get_settings
 from tillfinch.database import db, get_utc_now
+from tillfinch.errors import ApiError
 from tillfinch.users.models import User
 
 TOKEN_LIFETIME = timedelta(days=90)
@@ -27,8 +28,12 @@ def issue_token(user: User) -> str:
     return jwt.encode(claims, _load_signing_key(), _ALGORITHM)
 
 
-def find_user_by_token(token: str) -> User | None:
-    """Return None if `token` is malformed, forged or expired, or its account was deleted."""
+def create_unauthorized_error() -> ApiError:
+    return ApiError(401, "unauthorized", "Sign in to continue.")
+
+
+def get_user_by_token(token: str) -> User:
+    """Raise a 401 error if `token` is malformed, forged or expired, or its account was deleted."""
     try:
         claims = jwt.decode(
             token,
@@ -38,5 +43,9 @@ def find_user_by_token(token: str) -> User | None:
             options={"require": ["exp", "sub"], "verify_iat": False},
         )
     except jwt.InvalidTokenError:
-        return None
-    return db.session.get(User, UUID(claims["sub"]))
+        raise create_unauthorized_error() from None
+    user = db.session.get(User, UUID(claims["sub"]))
+    if user is None:
+        # On this code, the app also erases the account's unsent writes.
+        raise ApiError(401, "account_deleted", "Your account has been deleted.")
+    return user

@@ -6,8 +6,9 @@ from flask import Flask
 from flask_socketio import SocketIO, join_room, leave_room, rooms
 from socketio import RedisManager
 
-from tillfinch.auth.tokens import find_user_by_token
+from tillfinch.auth.tokens import get_user_by_token
 from tillfinch.config import Settings
+from tillfinch.errors import ApiError
 from tillfinch.events.publishing import MODERATORS_ROOM, get_account_room, get_product_room
 from tillfinch.gtin import normalize_gtin
 
@@ -22,8 +23,9 @@ def _handle_connect(auth: object = None) -> bool:
     token = auth.get("token") if isinstance(auth, dict) else None
     if token is None:
         return True
-    user = find_user_by_token(str(token))
-    if user is None:
+    try:
+        user = get_user_by_token(str(token))
+    except ApiError:
         return False
     join_room(get_account_room(user.id))
     if user.is_moderator:

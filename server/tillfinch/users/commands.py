@@ -2,13 +2,14 @@ import click
 from flask.cli import AppGroup
 
 from tillfinch.users import service
+from tillfinch.users.emails import normalize_email
 from tillfinch.users.models import Role
 
 cli = AppGroup("users", help="Manage accounts.")
 
 
 @cli.command("set-role")
-@click.argument("email")
+@click.argument("email", type=normalize_email)
 @click.argument("role", type=click.Choice([role.value for role in Role]))
 def set_role(email: str, role: str) -> None:
     """Give the account of EMAIL the role ROLE."""

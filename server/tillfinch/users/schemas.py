@@ -2,12 +2,24 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import AfterValidator, StringConstraints
 
 from tillfinch.schemas import ApiModel, RegionId, RequestModel
 from tillfinch.users.models import EXPERT_REVIEW_COUNT, EXPERT_THANKS_COUNT, Role
 
-DisplayName = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=40)]
+
+def _clean_display_name(display_name: str) -> str:
+    words = display_name.split()
+    if not any(character.isprintable() for character in "".join(words)):
+        raise ValueError("Enter a name.")
+    return " ".join(words)
+
+
+DisplayName = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=40),
+    AfterValidator(_clean_display_name),
+]
 
 
 class Profile(ApiModel):

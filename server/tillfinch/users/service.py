@@ -10,12 +10,8 @@ from tillfinch.users.schemas import ProfileUpdate
 from tillfinch.users.signals import account_deleting
 
 
-def normalize_email(email: str) -> str:
-    return email.strip().lower()
-
-
 def find_user_by_email(email: str) -> User | None:
-    return db.session.scalar(select(User).where(User.email == normalize_email(email)))
+    return db.session.scalar(select(User).where(User.email == email))
 
 
 def get_or_create_user(email: str) -> User:
