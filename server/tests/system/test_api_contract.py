@@ -13,7 +13,8 @@ from schemathesis.specs.openapi.checks import (
 )
 
 from dev.export_openapi import OPENAPI_PATH
-from tests.factories import ProductFactory
+from tests.access.records import create_records, get_id_placeholder
+from tests.access.route_table import ROUTES
 from tillfinch.auth.tokens import issue_token
 
 CHECKS = [
@@ -22,22 +23,29 @@ CHECKS = [
     content_type_conformance,
     response_schema_conformance,
 ]
-GTIN = "4600000000015"
 
 schema = schemathesis.openapi.from_dict(json.loads(OPENAPI_PATH.read_text(encoding="utf-8")))
 
 
 @pytest.fixture
-def product(app):
-    return ProductFactory(id=GTIN, ingredients="milk, E250", product_type="yogurts")
+def existing_values(member_client, moderator_client):
+    """Parameter values that name records. The moderator, who sends the requests, owns them."""
+    values = create_records(moderator_client, member_client, moderator_client)
+    return {name: str(value) for name, value in values.items()} | {
+        "productId": values["gtin"],
+        "region": "moscow",
+        "email": "a@example.com",
+        "month": ROUTES["GET /spending"].query["month"],
+    }
 
 
-def refer_to_existing_records(case):
+def refer_to_existing_records(case, existing_values):
     """Generated identifiers would stop nearly every request at a 404."""
-    existing_values = {"gtin": GTIN, "productId": GTIN, "region": "moscow"}
     for values in (case.path_parameters, case.query, case.body):
         if isinstance(values, dict):
             values.update({key: existing_values[key] for key in existing_values.keys() & values})
+    if "{id}" in case.path:
+        case.path_parameters["id"] = existing_values[get_id_placeholder(case.path)]
 
 
 @schema.parametrize()
@@ -47,12 +55,12 @@ def refer_to_existing_records(case):
     phases=[Phase.explicit, Phase.generate],
     suppress_health_check=list(HealthCheck),
 )
-def test_response_is_documented_and_no_server_error(case, app, moderator, product):
+def test_response_is_documented_and_no_server_error(case, app, moderator, existing_values):
     # The WSGI transport does not decompress responses.
     headers = {"Authorization": f"Bearer {issue_token(moderator)}", "Accept-Encoding": "identity"}
 
     with app.app_context():
         case.call_and_validate(app=app, headers=headers, checks=CHECKS)
-    refer_to_existing_records(case)
+    refer_to_existing_records(case, existing_values)
     with app.app_context():
         case.call_and_validate(app=app, headers=headers, checks=CHECKS)
