@@ -2,6 +2,7 @@ import { CARD_COLORS } from "@constants/cards";
 
 import { createCard } from "../../dev/api/cards";
 import { createOffer } from "../../dev/api/offers";
+import { SAMPLE_GTINS } from "../../dev/api/sampleProducts";
 import { expect, test } from "../support/fixtures";
 
 const LONG_STORE_NAME = "Универсам «Большое Лукошкино подворье» на Новочерёмушкинской";
@@ -142,6 +143,13 @@ test("the states without coupons", async ({ app, page, captureScreen }) => {
   await app.launch({ route: COUPONS, faults: [{ kind: "offline" }] });
   await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
   await captureScreen("coupons-offline");
+});
+
+test("cards and coupons on Compare Prices", async ({ app, page, captureScreen }) => {
+  const route = { name: "ComparePrices", params: { gtin: SAMPLE_GTINS.yogurt } } as const;
+  await app.launch({ route, account: "member" });
+  await expect(page.getByRole("button", { name: "1 coupon for Cornerly" })).toBeVisible();
+  await captureScreen("store-benefits");
 });
 
 test("a moderator's offers", async ({ app, page, captureScreen }) => {
