@@ -1,5 +1,6 @@
-from sqlalchemy import Uuid, select
+from sqlalchemy import Uuid
 
+from tests.helpers import dump_database
 from tillfinch.config import get_settings
 from tillfinch.database import db
 
@@ -27,10 +28,6 @@ DELETION_RULES = {
 
 def list_columns():
     return [column for table in db.metadata.sorted_tables for column in table.columns]
-
-
-def dump_database():
-    return repr([db.session.execute(select(table)).all() for table in db.metadata.sorted_tables])
 
 
 def list_private_files():

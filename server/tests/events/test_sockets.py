@@ -1,6 +1,7 @@
 import pytest
 
 from tests.factories import UserFactory
+from tests.helpers import get_event_names
 from tillfinch.database import db
 from tillfinch.events.publishing import (
     AccountTopic,
@@ -10,10 +11,6 @@ from tillfinch.events.publishing import (
 )
 
 GTIN = "4600000000015"
-
-
-def get_event_names(socket):
-    return [event["name"] for event in socket.get_received()]
 
 
 def test_guest_hears_of_a_watched_product_only(connect_socket):

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.helpers import get_event_names
 from tests.moderation.helpers import (
     create_pending_product,
     create_price,
@@ -12,7 +13,6 @@ from tests.moderation.helpers import (
 )
 from tests.reviews.factories import add_flags, create_review
 from tests.reviews.helpers import (
-    get_event_names,
     get_notice_texts,
     get_progress,
     get_rating,

@@ -2,9 +2,10 @@ from uuid import uuid4
 
 import pytest
 
+from tests.helpers import get_event_names
 from tests.moderation.helpers import create_price, get_queue, get_status
 from tests.reviews.factories import add_flags, create_review
-from tests.reviews.helpers import get_event_names, get_notice_texts, get_reviews
+from tests.reviews.helpers import get_notice_texts, get_reviews
 from tillfinch.moderation.schemas import TargetKind
 from tillfinch.prices.models import PriceFlagReason, PriceStatus
 

@@ -26,10 +26,6 @@ def get_progress(client):
     return profile["reviewCount"], profile["thanksReceived"], profile["isExpert"]
 
 
-def get_event_names(socket):
-    return [event["name"] for event in socket.get_received()]
-
-
 def get_notice_texts(socket):
     notices = [event["args"][0].get("notice") for event in socket.get_received()]
     return [notice["text"] for notice in notices if notice]

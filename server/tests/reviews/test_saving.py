@@ -2,9 +2,9 @@ import pytest
 from sqlalchemy import select
 
 from tests.factories import ProductFactory, UserFactory
+from tests.helpers import get_event_names
 from tests.reviews.factories import add_flags, create_review
 from tests.reviews.helpers import (
-    get_event_names,
     get_progress,
     get_rating,
     get_reviews,

@@ -7,8 +7,8 @@ from PIL import Image
 
 from dev.processes import build_environment, run_gunicorn, run_redis
 from tests.factories import ProductFactory, UserFactory
+from tests.helpers import get_event_names
 from tests.moderation.helpers import get_queue, undo_decision
-from tests.reviews.helpers import get_event_names
 from tests.uploads.factories import create_image_bytes, create_png_header
 from tillfinch.auth.tokens import issue_token
 from tillfinch.products.models import ProductStatus

@@ -21,6 +21,7 @@ from tillfinch.products.service import get_visible_product
 from tillfinch.regions.service import get_region
 from tillfinch.stores.service import get_or_create_store
 from tillfinch.users.models import User
+from tillfinch.users.service import lock_user
 
 OUTLIER_FACTOR = 5
 
@@ -30,8 +31,7 @@ def submit_price(user: User, submission: PriceSubmission) -> PriceEntry:
 
     A replay changes nothing, and neither does repeating an amount that is not hidden.
     """
-    # Serialises one user's submissions, so that concurrent requests see each other's entry.
-    db.session.execute(select(User.id).filter_by(id=user.id).with_for_update(key_share=True))
+    lock_user(user.id)
     if replayed_entry := db.session.get(PriceEntry, submission.id):
         if replayed_entry.user_id != user.id:
             raise ApiError(409, "id_conflict", "This price couldn't be saved. Add it again.")
