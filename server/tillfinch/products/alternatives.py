@@ -1,11 +1,13 @@
 """Better alternatives: products of the same type, sold in the region, that are safer or better."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 
 from tillfinch.additives.table import get_additive
 from tillfinch.database import db
+from tillfinch.prices.dates import get_window_start
 from tillfinch.prices.models import IS_VISIBLE, PriceEntry
 from tillfinch.products.models import Product, ProductStatus
 from tillfinch.products.schemas import Alternative, AlternativeReason, ProductSummary
@@ -18,6 +20,33 @@ MIN_RECOMMENDED_SCORE = 3
 # that have a price in the region are compared.
 SCANNED_PRODUCT_LIMIT = 500
 COMPARED_PRODUCT_LIMIT = 40
+MAX_HAZARD = 3
+
+_BEST_KNOWN = (
+    select(Product.id, Product.popularity)
+    .where(Product.product_type == bindparam("product_type"), Product.max_hazard.is_not(None))
+    .order_by(Product.popularity.desc())
+    .limit(SCANNED_PRODUCT_LIMIT)
+    .subquery()
+)
+_HAS_PRICE = exists().where(
+    PriceEntry.gtin == _BEST_KNOWN.c.id,
+    IS_VISIBLE,
+    PriceEntry.region_id == bindparam("region"),
+    PriceEntry.observed_at >= bindparam("window_start"),
+)
+_SELECT_CANDIDATES = (
+    select(Product)
+    .join(_BEST_KNOWN, _BEST_KNOWN.c.id == Product.id)
+    .where(
+        _HAS_PRICE,
+        Product.id != bindparam("gtin"),
+        Product.status == ProductStatus.ACTIVE,
+        Product.max_hazard <= bindparam("max_hazard"),
+    )
+    .order_by(_BEST_KNOWN.c.popularity.desc())
+    .limit(COMPARED_PRODUCT_LIMIT)
+)
 
 
 @dataclass(frozen=True)
@@ -59,27 +88,20 @@ def _find_reason(candidate: Standing, own: Standing) -> AlternativeReason | None
     return None
 
 
-def _find_candidates(product: Product, region: str) -> list[Product]:
-    best_known = (
-        select(Product.id, Product.popularity)
-        .where(Product.product_type == product.product_type, Product.max_hazard.is_not(None))
-        .order_by(Product.popularity.desc())
-        .limit(SCANNED_PRODUCT_LIMIT)
-        .subquery()
-    )
-    has_price = exists().where(
-        PriceEntry.gtin == best_known.c.id, PriceEntry.region_id == region, IS_VISIBLE
-    )
-    statement = (
-        select(Product)
-        .join(best_known, best_known.c.id == Product.id)
-        .where(has_price, Product.id != product.id, Product.status == ProductStatus.ACTIVE)
-        .order_by(best_known.c.popularity.desc())
-        .limit(COMPARED_PRODUCT_LIMIT)
-    )
-    if product.max_hazard is not None:
-        statement = statement.where(Product.max_hazard <= product.max_hazard)
-    return list(db.session.scalars(statement))
+def _find_candidates(product: Product, own: Standing, region: str) -> Sequence[Product]:
+    parameters = {
+        "gtin": product.id,
+        "product_type": product.product_type,
+        "max_hazard": MAX_HAZARD if own.hazard is None else own.hazard,
+        "region": region,
+        "window_start": get_window_start(),
+    }
+    return db.session.scalars(_SELECT_CANDIDATES, parameters).all()
+
+
+def _can_be_improved(own: Standing) -> bool:
+    """Without a risky additive or a score, there is nothing for another product to improve on."""
+    return bool(own.hazard) or own.quality_score is not None
 
 
 def _get_sort_key(summary: ProductSummary, standing: Standing) -> tuple[float, ...]:
@@ -96,13 +118,15 @@ def find_alternatives(product: Product, region: str) -> list[Alternative]:
     if product.product_type is None:
         return []
     own_standing = _get_own_standing(product)
-    candidates = _find_candidates(product, region)
+    if not _can_be_improved(own_standing):
+        return []
+    candidates = _find_candidates(product, own_standing, region)
     ranked_alternatives = []
     summaries = build_product_summaries(candidates, region)
     for candidate, summary in zip(candidates, summaries, strict=True):
         standing = Standing(_get_highest_hazard(candidate), summary.quality_score)
         reason = _find_reason(standing, own_standing)
-        if reason and not summary.blacklisted and summary.avg_price is not None:
+        if reason and not summary.blacklisted:
             alternative = Alternative(product=summary, reason=reason)
             ranked_alternatives.append((_get_sort_key(summary, standing), alternative))
     ranked_alternatives.sort(key=lambda ranked: ranked[0])

@@ -1,3 +1,5 @@
+from sqlalchemy import bindparam, select
+
 from tillfinch.additives.extraction import find_additive_mentions
 from tillfinch.database import db
 from tillfinch.errors import ApiError
@@ -10,6 +12,13 @@ from tillfinch.products.summaries import build_product_summary
 from tillfinch.quality.service import get_verdict
 from tillfinch.users.models import User
 
+# Built once: constructing a statement costs about as much as running it.
+_SELECT_PRODUCT = select(Product).where(Product.id == bindparam("gtin"))
+
+
+def _find_product(gtin: str) -> Product | None:
+    return db.session.scalar(_SELECT_PRODUCT, {"gtin": gtin})
+
 
 def _is_visible_to(product: Product, viewer: User | None) -> bool:
     if product.status is ProductStatus.PENDING and viewer is not None:
@@ -18,7 +27,7 @@ def _is_visible_to(product: Product, viewer: User | None) -> bool:
 
 
 def get_visible_product(gtin: str, viewer: User | None) -> Product:
-    product = db.session.get(Product, gtin)
+    product = _find_product(gtin)
     if product is None or not _is_visible_to(product, viewer):
         raise ApiError(404, "product_not_found", "This product isn't in the catalogue.")
     return product
@@ -50,7 +59,7 @@ def build_product_detail(product: Product, region: str | None) -> ProductDetail:
 
 
 def get_gtin_status(gtin: str) -> GtinStatus:
-    product = db.session.get(Product, gtin)
+    product = _find_product(gtin)
     return GtinStatus(
         blacklist=get_verdict(gtin).blacklist,
         awaiting_review=product is not None and product.status is ProductStatus.PENDING,
