@@ -66,6 +66,11 @@ def _handle_http_exception(error: HTTPException) -> Response:
     return response
 
 
+def _handle_recursion_error(error: RecursionError) -> Response:
+    """The JSON parser raises this for a body with thousands of nested arrays."""
+    return _build_response(422, "invalid_request", "The request is nested too deeply.")
+
+
 def _handle_unavailable_dependency(setting_name: str, error: Exception) -> Response:
     logger.error("dependency_unavailable", setting=setting_name, **describe_exception(error))
     return _build_response(503, "unavailable", "Tillfinch is unavailable. Try again in a moment.")
@@ -79,6 +84,7 @@ def _handle_unexpected_error(error: Exception) -> Response:
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, _handle_api_error)
     app.register_error_handler(HTTPException, _handle_http_exception)
+    app.register_error_handler(RecursionError, _handle_recursion_error)
     for exception_class, setting_name in (
         (sqlalchemy.exc.OperationalError, "DATABASE_URL"),
         (sqlalchemy.exc.TimeoutError, "DATABASE_POOL_SIZE"),

@@ -26,6 +26,12 @@ def test_malformed_json_is_refused(member_client):
     assert response.json["error"]["code"] == "invalid_request"
 
 
+def test_deeply_nested_json_is_refused(member_client):
+    response = member_client.patch("/me", data="[" * 100_000, content_type="application/json")
+
+    assert response.status_code == 422
+
+
 def test_oversized_body_is_refused(member_client):
     assert member_client.patch("/me", json={"displayName": "x" * 300_000}).status_code == 413
 
