@@ -50,6 +50,10 @@ def test_a_byte_order_mark_is_ignored():
     assert parse_fiscal_document(json.dumps(build_document()).encode("utf-8-sig"), CODE).items
 
 
+def test_a_quantity_is_rounded_to_six_decimal_places():
+    assert parse_line(quantity=1 / 3).quantity == Decimal("0.333333")
+
+
 def test_a_fractional_quantity_is_exact():
     assert parse_line(quantity=1.452).quantity == Decimal("1.452")
 

@@ -25,6 +25,12 @@ def test_an_entered_item_gets_a_category_and_a_unit_price(member_client):
     assert receipt["items"][0]["priceMinor"] == 13990
 
 
+def test_a_quantity_may_have_any_number_of_trailing_zeros(member_client):
+    receipt_url = create_receipt(member_client, items=[{"qty": "2." + "0" * 20_000}])
+
+    assert get_items(member_client, receipt_url)[0]["qty"] == 2
+
+
 def test_a_replayed_item_is_added_once(member_client):
     item = {"id": str(uuid4())}
 

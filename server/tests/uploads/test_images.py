@@ -81,11 +81,17 @@ def test_refuses_more_than_50_megapixels_before_decoding(size):
         pytest.param(b"<svg xmlns='http://www.w3.org/2000/svg'/>", id="svg"),
         pytest.param(create_image_bytes(image_format="TIFF"), id="tiff"),
         pytest.param(create_image_bytes((800, 600))[:2000], id="truncated"),
+        pytest.param(create_image_bytes((600, 1)), id="one pixel high"),
     ],
 )
 def test_refuses_unreadable_content(content):
     with pytest.raises(UnreadableImageError):
         convert_image(content)
+
+
+def test_refuses_an_image_that_is_too_narrow_for_its_thumbnail():
+    with pytest.raises(UnreadableImageError):
+        convert_to_jpegs(create_image_bytes((1, 600)), [1200, 256])
 
 
 @pytest.mark.filterwarnings("ignore")

@@ -9,7 +9,15 @@ from collections.abc import Iterator
 from decimal import Decimal
 from typing import Annotated, Any
 
-from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, ValidationError, model_validator
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    ValidationError,
+    model_validator,
+)
 from pydantic.alias_generators import to_camel
 
 from tillfinch.gtin import has_valid_check_digit, is_in_store_code, normalize_gtin
@@ -20,6 +28,7 @@ from tillfinch.receipts.store_names import derive_store_name
 
 MAX_ITEM_COUNT = 1000
 MAX_QUANTITY = 1_000_000
+QUANTITY_DECIMAL_PLACES = 6
 MAX_ITEM_NAME_LENGTH = 256
 
 _DOCUMENT_PATHS = ((), ("ticket", "document", "receipt"), ("data", "json"))
@@ -38,8 +47,14 @@ def _clean_text(value: object) -> str:
     return " ".join(printable_text.split())[:MAX_ITEM_NAME_LENGTH]
 
 
+def round_quantity(quantity: Decimal) -> Decimal:
+    """PostgreSQL refuses a number with very many decimal places instead of rounding it."""
+    return round(quantity, QUANTITY_DECIMAL_PLACES)
+
+
 Text = Annotated[str, BeforeValidator(_clean_text)]
 AmountMinor = Annotated[int, Field(ge=0, le=MAX_AMOUNT_MINOR)]
+Quantity = Annotated[Decimal, Field(ge=0, le=MAX_QUANTITY), AfterValidator(round_quantity)]
 
 
 class _DocumentModel(BaseModel):
@@ -48,7 +63,7 @@ class _DocumentModel(BaseModel):
 
 class FiscalItem(_DocumentModel):
     name: Text = ""
-    quantity: Decimal = Field(default=Decimal(1), ge=0, le=MAX_QUANTITY)
+    quantity: Quantity = Decimal(1)
     price: AmountMinor
     sum: AmountMinor
     gtin: str | None = None

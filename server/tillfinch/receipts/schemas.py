@@ -6,10 +6,15 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, NaiveDatetime, WithJsonSchema
 
 from tillfinch.categories import Category
-from tillfinch.money import MAX_AMOUNT_MINOR
 from tillfinch.receipts.codes import FISCAL_NUMBER_PATTERN, RECEIPT_ID_PATTERN, build_receipt_id
 from tillfinch.receipts.failures import FetchFailure
-from tillfinch.receipts.fiscal_documents import MAX_ITEM_NAME_LENGTH, MAX_QUANTITY
+from tillfinch.receipts.fiscal_documents import (
+    MAX_ITEM_NAME_LENGTH,
+    MAX_QUANTITY,
+    QUANTITY_DECIMAL_PLACES,
+    AmountMinor,
+    round_quantity,
+)
 from tillfinch.receipts.models import ReceiptState
 from tillfinch.receipts.months import MONTH_PATTERN
 from tillfinch.schemas import ApiModel, Gtin, Page, PageQuery, RequestModel
@@ -45,11 +50,11 @@ WallClockTime = Annotated[
 ]
 Month = Annotated[str, Field(pattern=MONTH_PATTERN)]
 FiscalNumber = Annotated[str, Field(pattern=FISCAL_NUMBER_PATTERN)]
-AmountMinor = Annotated[int, Field(ge=0, le=MAX_AMOUNT_MINOR)]
 ItemName = Annotated[str, Field(max_length=MAX_ITEM_NAME_LENGTH), AfterValidator(_clean_item_name)]
 Quantity = Annotated[
     Decimal,
-    Field(gt=0, le=MAX_QUANTITY, decimal_places=6),
+    Field(gt=0, le=MAX_QUANTITY, decimal_places=QUANTITY_DECIMAL_PLACES),
+    AfterValidator(round_quantity),
     WithJsonSchema({"type": "number", "exclusiveMinimum": 0, "maximum": MAX_QUANTITY}),
 ]
 

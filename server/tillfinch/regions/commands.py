@@ -20,7 +20,9 @@ def add_region(region_id: str, name: str) -> None:
             f"expected 1 to 40 lower-case letters, digits or hyphens, got {region_id!r}",
             param_hint="REGION_ID",
         ) from None
-    service.save_region(region_id, name)
+    if not name.strip():
+        raise click.BadParameter(f"expected a name, got {name!r}", param_hint="NAME")
+    service.save_region(region_id, name.strip())
 
 
 @cli.command("list")

@@ -11,7 +11,7 @@ JPEG_QUALITY = 85
 
 
 class UnreadableImageError(Exception):
-    """The content is corrupt, truncated or not in one of `ACCEPTED_FORMATS`."""
+    """The content is corrupt, truncated, too narrow to resize or not in `ACCEPTED_FORMATS`."""
 
 
 class TooManyPixelsError(Exception):
@@ -30,8 +30,7 @@ def _decode_image(content: bytes, max_side: int) -> Image.Image:
             # Only the header has been read at this point.
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise TooManyPixelsError(f"size {image.size} exceeds {MAX_PIXEL_COUNT} pixels")
-            # For a JPEG, thumbnail() decodes at a reduced scale, which saves time and memory.
-            image.thumbnail((max_side, max_side))
+            _shrink_image(image, max_side)
             orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
             return _apply_orientation(_copy_pixels(image), orientation)
     except Image.DecompressionBombError as error:
@@ -39,6 +38,13 @@ def _decode_image(content: bytes, max_side: int) -> Image.Image:
     # Pillow's PNG and EXIF parsers report corrupt input as SyntaxError or IndexError.
     except (IndexError, OSError, SyntaxError, ValueError) as error:
         raise UnreadableImageError(str(error)) from error
+
+
+def _shrink_image(image: Image.Image, max_side: int) -> None:
+    # For a JPEG, thumbnail() decodes at a reduced scale, which saves time and memory.
+    image.thumbnail((max_side, max_side))
+    if 0 in image.size:
+        raise UnreadableImageError(f"a side rounds to 0 pixels at max_side {max_side}")
 
 
 def _copy_pixels(image: Image.Image) -> Image.Image:
@@ -60,7 +66,7 @@ def _apply_orientation(image: Image.Image, orientation: int) -> Image.Image:
 
 def _encode_jpeg(image: Image.Image, max_side: int) -> bytes:
     resized_image = image.copy()
-    resized_image.thumbnail((max_side, max_side))
+    _shrink_image(resized_image, max_side)
     output = BytesIO()
     resized_image.save(output, "JPEG", quality=JPEG_QUALITY, optimize=True)
     return output.getvalue()
