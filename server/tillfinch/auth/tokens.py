@@ -2,6 +2,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
+from sqlalchemy import bindparam, select
 
 from tillfinch.config import get_settings
 from tillfinch.database import db, get_utc_now
@@ -11,6 +12,7 @@ from tillfinch.users.models import User
 TOKEN_LIFETIME = timedelta(days=90)
 
 _ALGORITHM = "HS256"
+_SELECT_USER = select(User).where(User.id == bindparam("user_id"))
 
 
 def _load_signing_key() -> jwt.Key:
@@ -44,7 +46,7 @@ def get_user_by_token(token: str) -> User:
         )
     except jwt.InvalidTokenError:
         raise create_unauthorized_error() from None
-    user = db.session.get(User, UUID(claims["sub"]))
+    user = db.session.scalar(_SELECT_USER, {"user_id": UUID(claims["sub"])})
     if user is None:
         # On this code, the app also erases the account's unsent writes.
         raise ApiError(401, "account_deleted", "Your account has been deleted.")

@@ -78,6 +78,12 @@ _SELECT_COMPARISON = (
 _SELECT_STORE_PRICES = select(
     _LATEST_OF_MANY.c.gtin, Store.id, Store.name, _LATEST_OF_MANY.c.amount_minor
 ).join_from(_LATEST_OF_MANY, Store, Store.id == _LATEST_OF_MANY.c.store_id)
+_SELECT_FLAGGED_COUNT = select(func.count()).where(
+    _HAS_GTIN,
+    PriceEntry.region_id == bindparam("region"),
+    PriceEntry.user_id == bindparam("user_id"),
+    PriceEntry.status == PriceStatus.FLAGGED,
+)
 
 
 class LatestStorePrice(NamedTuple):
@@ -146,7 +152,5 @@ def get_price_comparison(gtin: str, region: str, viewer_id: UUID | None) -> Pric
 
 
 def _count_flagged_prices(gtin: str, region: str, user_id: UUID) -> int:
-    query = select(func.count(PriceEntry.id)).filter_by(
-        user_id=user_id, gtin=gtin, region_id=region, status=PriceStatus.FLAGGED
-    )
-    return db.session.scalars(query).one()
+    parameters = {"gtin": gtin, "region": region, "user_id": user_id}
+    return db.session.scalars(_SELECT_FLAGGED_COUNT, parameters).one()

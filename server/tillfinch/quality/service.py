@@ -1,22 +1,22 @@
 from collections.abc import Collection
 
-from sqlalchemy import Text, any_, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import any_, bindparam, select
 
 from tillfinch.database import db
 from tillfinch.quality.models import Finding, FindingKind
 from tillfinch.quality.schemas import BlacklistEntry, QualityRating, Verdict
 
+_SELECT_FINDINGS = (
+    select(Finding)
+    .where(Finding.gtin == any_(bindparam("gtins")), ~Finding.is_delisted)
+    .order_by(Finding.published_on.desc(), Finding.agency_key)
+)
+
 
 def get_verdicts(gtins: Collection[str]) -> dict[str, Verdict]:
     """Return a verdict for each of `gtins`, which is empty if no agency has looked at it."""
     verdicts = {gtin: Verdict(blacklist=[], ratings=[]) for gtin in gtins}
-    findings = db.session.scalars(
-        select(Finding)
-        .where(Finding.gtin == any_(literal(list(gtins), ARRAY(Text))), ~Finding.is_delisted)
-        .order_by(Finding.published_on.desc(), Finding.agency_key)
-    )
-    for finding in findings:
+    for finding in db.session.scalars(_SELECT_FINDINGS, {"gtins": list(gtins)}):
         if finding.kind is FindingKind.SCORE:
             verdicts[finding.gtin].ratings.append(QualityRating.model_validate(finding))
         else:

@@ -1,7 +1,7 @@
 import re
 from contextlib import suppress
 
-from sqlalchemy import select
+from sqlalchemy import any_, bindparam, select
 
 from tillfinch.categories import Category
 from tillfinch.database import db
@@ -19,6 +19,10 @@ from tillfinch.tabular.cells import parse_gtin
 from tillfinch.tabular.errors import RowError
 
 MAX_PAGE = 50
+
+_SELECT_ACTIVE_PRODUCTS = select(Product).where(
+    Product.id == any_(bindparam("gtins")), Product.status == ProductStatus.ACTIVE
+)
 
 
 def search_products(
@@ -86,7 +90,5 @@ def _load_active_products(gtins: list[str]) -> list[Product]:
     """Return the active products among `gtins`, in the same order."""
     if not gtins:
         return []
-    products = db.session.scalars(
-        select(Product).where(Product.id.in_(gtins), Product.status == ProductStatus.ACTIVE)
-    )
+    products = db.session.scalars(_SELECT_ACTIVE_PRODUCTS, {"gtins": gtins})
     return sorted(products, key=lambda product: gtins.index(product.id))
