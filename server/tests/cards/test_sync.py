@@ -3,11 +3,10 @@ from itertools import permutations
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import select
 
 from tests.factories import UserFactory
+from tests.helpers import dump_database
 from tillfinch.cards import service
-from tillfinch.database import db
 
 NEXT_DAY = "2027-01-11T12:00:00Z"
 
@@ -26,10 +25,6 @@ def record_use(member_client):
     return lambda card_id, used_at: member_client.put(
         f"/cards/{card_id}/last-use", json={"usedAt": used_at}
     )
-
-
-def dump_database():
-    return repr([db.session.execute(select(table)).all() for table in db.metadata.sorted_tables])
 
 
 def test_replayed_creation_makes_one_card(put_card, list_cards):

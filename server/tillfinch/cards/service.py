@@ -12,7 +12,7 @@ from tillfinch.cards.schemas import CardInput
 from tillfinch.database import db
 from tillfinch.errors import ApiError
 from tillfinch.events.publishing import AccountTopic, publish_account_change
-from tillfinch.users.models import User
+from tillfinch.users.service import lock_user
 
 MAX_CARD_COUNT = 200
 
@@ -27,7 +27,7 @@ def list_cards(user_id: UUID) -> Sequence[LoyaltyCard]:
 
 def save_card(user_id: UUID, card_id: UUID, card_input: CardInput) -> LoyaltyCard:
     """Create the card, or replace it unless the stored version has a later `edited_at`."""
-    _lock_wallet(user_id)
+    lock_user(user_id)
     card = db.session.get(LoyaltyCard, (user_id, card_id))
     if card is None:
         _require_creatable_card(user_id, card_id)
@@ -54,7 +54,7 @@ def record_card_use(user_id: UUID, card_id: UUID, used_at: datetime) -> None:
 
 def delete_card(user_id: UUID, card_id: UUID) -> None:
     """An unknown `card_id` gets a tombstone too, since its creation may still be in transit."""
-    _lock_wallet(user_id)
+    lock_user(user_id)
     db.session.execute(delete(LoyaltyCard).filter_by(user_id=user_id, id=card_id))
     db.session.execute(
         insert(CardTombstone).values(user_id=user_id, card_id=card_id).on_conflict_do_nothing()
@@ -72,11 +72,6 @@ def _require_creatable_card(user_id: UUID, card_id: UUID) -> None:
             "too_many_cards",
             f"Your wallet holds up to {MAX_CARD_COUNT} cards. Delete one to add another.",
         )
-
-
-def _lock_wallet(user_id: UUID) -> None:
-    """Serialise one user's writes, so that each sees the tombstones and cards of the last."""
-    db.session.execute(select(User.id).filter_by(id=user_id).with_for_update(key_share=True))
 
 
 def _commit_wallet(user_id: UUID) -> None:

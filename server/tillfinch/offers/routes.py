@@ -53,11 +53,9 @@ def get_offer(path: OfferPath) -> OfferDetail:
 @blueprint.put("/moderation/offers/<offerId>", security=MODERATOR, responses={200: OfferDetail})
 def upsert_offer(path: OfferPath, body: OfferInput) -> OfferDetail:
     """The phone chooses the id, so repeating a request creates no second offer."""
-    offer = service.upsert_offer(get_current_user().id, path.offer_id, body)
-    return OfferDetail.model_validate(offer)
+    return OfferDetail.model_validate(service.upsert_offer(path.offer_id, body))
 
 
 @blueprint.patch("/moderation/offers/<offerId>", security=MODERATOR, responses={200: OfferDetail})
 def set_offer_active(path: OfferPath, body: OfferActivation) -> OfferDetail:
-    offer = service.set_offer_active(get_current_user().id, path.offer_id, body.active)
-    return OfferDetail.model_validate(offer)
+    return OfferDetail.model_validate(service.set_offer_active(path.offer_id, body.active))

@@ -57,7 +57,7 @@ def list_all_offers(query: PageQuery) -> Sequence[Offer]:
     ).all()
 
 
-def upsert_offer(moderator_id: UUID, offer_id: UUID, offer_input: OfferInput) -> Offer:
+def upsert_offer(offer_id: UUID, offer_input: OfferInput) -> Offer:
     fields = offer_input.model_dump()
     offer = db.session.scalars(
         insert(Offer)
@@ -65,18 +65,18 @@ def upsert_offer(moderator_id: UUID, offer_id: UUID, offer_input: OfferInput) ->
         .on_conflict_do_update(index_elements=[Offer.id], set_=fields)
         .returning(Offer)
     ).one()
-    _commit_offer(moderator_id, offer)
+    _commit_offer(offer)
     return offer
 
 
-def set_offer_active(moderator_id: UUID, offer_id: UUID, active: bool) -> Offer:
+def set_offer_active(offer_id: UUID, active: bool) -> Offer:
     offer = get_offer(offer_id)
     offer.active = active
-    _commit_offer(moderator_id, offer)
+    _commit_offer(offer)
     return offer
 
 
-def _commit_offer(moderator_id: UUID, offer: Offer) -> None:
+def _commit_offer(offer: Offer) -> None:
     live_offer_count = db.session.scalars(select(func.count()).where(_is_live())).one()
     if offer.active and live_offer_count > MAX_LIVE_OFFER_COUNT:
         raise ApiError(
@@ -86,9 +86,7 @@ def _commit_offer(moderator_id: UUID, offer: Offer) -> None:
         )
     publish_offers_change()
     db.session.commit()
-    logger.info(
-        "offer_changed", offer_id=str(offer.id), moderator_id=str(moderator_id), active=offer.active
-    )
+    logger.info("offer_changed", offer_id=str(offer.id), active=offer.active)
 
 
 def list_saved_offer_ids(user_id: UUID) -> Sequence[UUID]:
