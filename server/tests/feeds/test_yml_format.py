@@ -43,6 +43,14 @@ def test_does_not_load_a_dtd_or_an_external_entity(run_feed, gtin, other_gtin, t
     assert run.skipped_offers["invalid_price"]["count"] == 2
 
 
+def test_an_entity_does_not_cut_a_price_short(run_feed, gtin):
+    doctype = '<!DOCTYPE yml_catalog SYSTEM "shops.dtd">'
+
+    run = run_feed(build_yml(build_offer(gtin, "1&nbsp;200"), doctype=doctype))
+
+    assert run.skipped_offers["invalid_price"]["detail"] == "'1&nbsp;200' is not a number"
+
+
 def test_category_inside_an_offer_does_not_affect_its_fields(run_feed, list_amounts, gtin):
     run_feed(build_yml(build_offer(gtin, "10", children="<category>Dairy</category>")))
 

@@ -47,7 +47,9 @@ def _read_offer(element: etree._Element, shop_currency: str) -> RawOffer:
     barcodes: list[str] = []
     fields: dict[str, str] = {}
     for child in element.iterchildren(*_OFFER_FIELD_TAGS):
-        name, text = _get_local_name(child), (child.text or "").strip()
+        # `child.text` would stop at an unresolved entity, and read `1&nbsp;200` as 1.
+        content = "".join(child.itertext()) if len(child) else child.text or ""
+        name, text = _get_local_name(child), content.strip()
         if name == "barcode":
             barcodes += filter(None, _BARCODE_SEPARATOR.split(text))
         else:
