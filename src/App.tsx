@@ -1,9 +1,11 @@
 import type { InitialState } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import type { Fetch } from "@api/client";
 import type { SocketFactory } from "@api/socket";
 import { ToastProvider } from "@components/feedback/ToastProvider";
+import { palettes } from "@constants/theme";
 import { ServicesProvider } from "@contexts/ServicesProvider";
 import { AppearanceProvider } from "@contexts/ThemeContext";
 import { DeviceContext } from "@device/DeviceContext";
@@ -21,7 +23,7 @@ export type AppProps = {
 
 export function App({ initialNavigationState, ...dependencies }: AppProps) {
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={styles.root}>
       <DeviceContext value={dependencies.device}>
         <AppearanceProvider>
           <ServicesProvider {...dependencies}>
@@ -34,3 +36,8 @@ export function App({ initialNavigationState, ...dependencies }: AppProps) {
     </GestureHandlerRootView>
   );
 }
+
+const styles = StyleSheet.create({
+  // The splash screen's colour, which shows while the stored appearance and session are read.
+  root: { flex: 1, backgroundColor: palettes.light.primary },
+});

@@ -51,8 +51,12 @@ export function createMemoryApi() {
     const receivedRequest = await parseRequest(request);
     receivedRequests.push(receivedRequest);
 
-    const user = records.users.find(({ id }) => id === readUserId(request));
+    const userId = readUserId(request);
+    const user = records.users.find(({ id }) => id === userId);
     function requireUser() {
+      if (userId !== undefined && !user) {
+        throw new HttpError(401, "account_deleted", "Your account has been deleted.");
+      }
       if (!user) {
         throw new HttpError(401, "unauthorized", "Sign in to continue.");
       }

@@ -7,9 +7,7 @@ import { createProduct, createSampleProducts, SAMPLE_GTINS } from "./sampleProdu
 
 type Item = Schemas["ModerationItem"];
 
-export function createModerationItem(
-  fields: Pick<Item, "id" | "kind" | "product"> & Partial<Item>,
-): Item {
+function createModerationItem(fields: Pick<Item, "id" | "kind" | "product"> & Partial<Item>): Item {
   return {
     revision: "1",
     imageUrl: fields.product.thumbnailUrl,

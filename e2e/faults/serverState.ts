@@ -13,7 +13,7 @@ export type ServerState = {
   receipts: Record<string, { storeName: string | null; items: { id: string; name: string }[] }>;
 };
 
-export async function fetchAllPages<Item>(
+async function fetchAllPages<Item>(
   fetchPage: (page: number) => Promise<{ items: Item[]; nextPage: number | null }>,
   page = 1,
 ): Promise<Item[]> {

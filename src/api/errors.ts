@@ -34,6 +34,11 @@ export function isNotFoundError(error: unknown): boolean {
   return error instanceof ApiError && error.status === 404 && error.code !== undefined;
 }
 
+/** Tells whether the call's token belongs to an account that no longer exists. */
+export function isAccountDeletedError(error: unknown): boolean {
+  return error instanceof ApiError && error.code === "account_deleted";
+}
+
 /** Tells whether the call failed for want of a network or of a running server. */
 export function isUnreachableError(error: unknown): boolean {
   if (!(error instanceof ApiError)) return false;

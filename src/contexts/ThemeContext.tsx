@@ -4,8 +4,7 @@ import { StyleSheet, useColorScheme } from "react-native";
 import { z } from "zod";
 
 import { palettes, type ColorScheme, type Colors } from "@constants/theme";
-
-const STORAGE_KEY = "appearance";
+import { storageKeys } from "@offline/storageKeys";
 
 const appearanceSchema = z.enum(["system", "light", "dark"]).catch("system");
 
@@ -26,7 +25,7 @@ export function AppearanceProvider({ children }: PropsWithChildren) {
   const [appearance, setCurrentAppearance] = useState<Appearance | null>(null);
 
   useEffect(() => {
-    AsyncStorage.getItem(STORAGE_KEY).then(
+    AsyncStorage.getItem(storageKeys.appearance).then(
       (storedValue) => setCurrentAppearance(appearanceSchema.parse(storedValue)),
       () => setCurrentAppearance("system"),
     );
@@ -34,7 +33,7 @@ export function AppearanceProvider({ children }: PropsWithChildren) {
 
   async function setAppearance(nextAppearance: Appearance) {
     setCurrentAppearance(nextAppearance);
-    await AsyncStorage.setItem(STORAGE_KEY, nextAppearance);
+    await AsyncStorage.setItem(storageKeys.appearance, nextAppearance);
   }
 
   if (appearance === null) return null;

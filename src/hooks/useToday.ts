@@ -26,3 +26,8 @@ function subscribeToDateChange(listener: () => void) {
 export function useToday(): string {
   return useSyncExternalStore(subscribeToDateChange, () => formatIsoDate(new Date()));
 }
+
+/** Returns the phone's month as `2027-01`, and renders again when it changes. */
+export function useCurrentMonth(): string {
+  return useToday().slice(0, "yyyy-MM".length);
+}

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { useRef, useState } from "react";
 
-import { ConfirmSheet } from "@components/sheets/ConfirmSheet";
+import { DiscardChangesSheet } from "@components/sheets/DiscardChangesSheet";
 
 /**
  * Asks before the screen closes while `isDirty`. Render `discardSheet`, and call `allowLeaving`
@@ -22,14 +22,8 @@ export function useUnsavedChangesGuard(isDirty: boolean) {
   }
 
   const discardSheet = blockedAction && (
-    <ConfirmSheet
-      isOpen
-      isDestructive
-      title="Discard changes?"
-      message="What you entered hasn’t been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      onConfirm={() => navigation.dispatch(blockedAction)}
+    <DiscardChangesSheet
+      onDiscard={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />
   );

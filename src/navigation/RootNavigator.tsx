@@ -42,7 +42,12 @@ export function RootNavigator() {
       <Stack.Screen name="MyReviews" component={MyReviewsScreen} />
       <Stack.Screen name="OfferEditor" component={OfferEditorScreen} />
       <Stack.Screen name="PendingChanges" component={PendingChangesScreen} />
-      <Stack.Screen name="Product" component={ProductScreen} />
+      <Stack.Screen
+        name="Product"
+        component={ProductScreen}
+        // From iOS 26 a drag anywhere goes back, which would take over the price chart's drag.
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="ReceiptConfirm" component={ReceiptConfirmScreen} />
       <Stack.Screen name="ReceiptDetail" component={ReceiptDetailScreen} />
       <Stack.Screen name="ReceiptItemEditor" component={ReceiptItemEditorScreen} />

@@ -1,12 +1,14 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { Category } from "@constants/categories";
+
 export type TabParamList = {
   Scan: undefined;
   Search: undefined;
   /** `month` is formatted as `yyyy-MM`. */
   Receipts: { month?: string } | undefined;
-  Wallet: { segment?: "cards" | "coupons"; storeName?: string } | undefined;
+  Wallet: { segment?: "cards" | "coupons" } | undefined;
   Profile: undefined;
 };
 
@@ -35,7 +37,7 @@ export type RootStackParamList = {
   ReceiptConfirm: ReceiptCode;
   ReceiptDetail: { receiptId: string };
   ReceiptItemEditor: { receiptId: string; itemId?: string };
-  CategoryItems: { month: string; category: string };
+  CategoryItems: { month: string; category: Category };
   Card: { cardId: string };
   CardEditor: { cardId?: string; scannedCard?: ScannedCard } | undefined;
   CardScanner: undefined;

@@ -1,4 +1,5 @@
 import type { ApiClient } from "@api/client";
+import { isAccountDeletedError } from "@api/errors";
 import { parseSession, type Session } from "@api/session";
 import type { Keychain } from "@device/types";
 import type { PersistentQueryCache } from "@offline/PersistentQueryCache";
@@ -62,9 +63,17 @@ export class AccountManager {
     ]);
   }
 
+  /** Succeeds as well if an earlier call deleted the account and its response was lost. */
   async deleteAccount(): Promise<void> {
+    await this.options.api.delete("/me").catch((error: unknown) => {
+      if (!isAccountDeletedError(error)) throw error;
+    });
+    await this.eraseDeletedAccount();
+  }
+
+  /** Ends the session and erases its unsent writes, which no later sign-in could send. */
+  async eraseDeletedAccount(): Promise<void> {
     const writeQueue = this.store.get()?.writeQueue;
-    await this.options.api.delete("/me");
     await this.endRevokedSession();
     await writeQueue?.removeAll().catch(this.options.onError);
   }

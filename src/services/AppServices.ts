@@ -1,5 +1,5 @@
 import { type ApiClient, type CallResult, createApiClient, type Fetch } from "@api/client";
-import { type ApiError, isUnreachableError } from "@api/errors";
+import { type ApiError, isAccountDeletedError, isUnreachableError } from "@api/errors";
 import { queryKeys } from "@api/queryKeys";
 import type { Notice, SocketFactory } from "@api/socket";
 import { writeDefinitions } from "@api/writeRegistry";
@@ -178,6 +178,15 @@ export class AppServices {
 
     if (error) this.reportFailedCall(route, error);
     if (error?.status === 401 && token !== null && token === this.accounts.getToken()) {
+      this.handleRefusedToken(error);
+    }
+  }
+
+  private handleRefusedToken(error: ApiError): void {
+    if (isAccountDeletedError(error)) {
+      void this.accounts.eraseDeletedAccount();
+      this.notice.set({ text: "Your account has been deleted" });
+    } else {
       void this.accounts.endRevokedSession();
       this.notice.set({
         text: "You've been signed out.",

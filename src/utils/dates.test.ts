@@ -15,7 +15,7 @@ it.each([
   ["2027-01-08", "8 Jan"],
   ["2026-12-28", "28 Dec 2026"],
 ])("describes %s as %s", (isoDate, expected) => {
-  expect(formatRelativeDate(isoDate)).toBe(expected);
+  expect(formatRelativeDate(isoDate, "2027-01-10")).toBe(expected);
 });
 
 it("adds the year to a day and month only outside the current year", () => {

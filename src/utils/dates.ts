@@ -2,7 +2,7 @@
  * Every `isoValue` is an ISO 8601 month, date or date-time. One with a UTC offset is shown in the
  * phone's time zone; one without is shown as written.
  */
-import { format, isThisYear, isToday, isYesterday, parseISO } from "date-fns";
+import { differenceInCalendarDays, format, isThisYear, parseISO } from "date-fns";
 
 /** Returns the local calendar day of `date` as `2027-01-10`. */
 export function formatIsoDate(date: Date): string {
@@ -20,11 +20,14 @@ export function formatDateWithoutYear(isoValue: string): string {
   return format(parseISO(isoValue), "d MMM");
 }
 
-/** Returns `Today`, `Yesterday` or the short date. */
-export function formatRelativeDate(isoValue: string): string {
-  const date = parseISO(isoValue);
-  if (isToday(date)) return "Today";
-  if (isYesterday(date)) return "Yesterday";
+/**
+ * Returns `Today`, `Yesterday` or the short date. Take `today` from `useToday`, or React Compiler
+ * keeps the result past midnight.
+ */
+export function formatRelativeDate(isoValue: string, today: string): string {
+  const ageDays = differenceInCalendarDays(parseISO(today), parseISO(isoValue));
+  if (ageDays === 0) return "Today";
+  if (ageDays === 1) return "Yesterday";
   return formatShortDate(isoValue);
 }
 

@@ -1,11 +1,8 @@
-import { format } from "date-fns";
-
 import type { Schemas } from "@api/types";
 import type { ReceiptCode } from "@navigation/routes";
 
 const OPERATION_LABELS: Record<number, string> = { 2: "Refund", 3: "Payout", 4: "Payout returned" };
 
-export const PURCHASE_OP_TYPE = 1;
 export const REFUND_OP_TYPE = 2;
 
 /** Returns the id that the server derives from the same code: `fn-i-fp` without leading zeros. */
@@ -18,10 +15,6 @@ export function getReceiptId({ fiscalDrive, docNumber, fiscalSign }: ReceiptCode
 /** Returns `yyyy-MM` on the store's wall clock, whatever the phone's time zone. */
 export function getReceiptMonth({ purchasedAt }: { purchasedAt: string }): string {
   return purchasedAt.slice(0, 7);
-}
-
-export function getCurrentMonth(): string {
-  return format(new Date(), "yyyy-MM");
 }
 
 export function createParsedReceipt(

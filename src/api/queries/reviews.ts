@@ -28,8 +28,10 @@ function useAuthorship(): ReviewAuthorship {
   return { userId: accountId, author };
 }
 
+export type ProductReviews = ReturnType<typeof useProductReviews>;
+
 /** `reviews` includes queued changes, and starts with the member's own review in any status. */
-export function useReviewsOfProduct(gtin: string) {
+export function useProductReviews(gtin: string) {
   const api = useApiClient();
   const authorship = useAuthorship();
   const query = useInfiniteQuery({

@@ -1,7 +1,6 @@
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 
 import { queryKeys } from "@api/queryKeys";
-import { loadNextPage } from "@components/queries/NextPageFooter";
 import type { ProductCategory } from "@constants/categories";
 import { useApiClient } from "@hooks/useApiClient";
 import { useDebouncedValue } from "@hooks/useDebouncedValue";
@@ -39,5 +38,5 @@ export function useProductSearch(text: string, category?: ProductCategory) {
     enabled: isActive,
   });
 
-  return { query, searchText, isActive, loadMore: () => loadNextPage(query) };
+  return { query, searchText, isActive };
 }

@@ -9,6 +9,7 @@ import { Icon, type IconName } from "@components/media/Icon";
 import { AppText } from "@components/typography/AppText";
 import { sizes, spacing, type Tone, tones } from "@constants/theme";
 import { createThemedStyles, useTheme } from "@contexts/ThemeContext";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 import { useIsOnline } from "@hooks/useIsOnline";
 import { useWriteCounts } from "@hooks/useQueuedWrites";
 import { formatCount, joinDetails } from "@utils/text";
@@ -43,6 +44,7 @@ export function OfflineBanner({ children }: PropsWithChildren) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const content = useBannerContent();
+  useAnnouncement(content?.text);
   return (
     <View style={styles.container}>
       {content && <Banner {...content} />}
@@ -76,7 +78,7 @@ function Banner({ text, icon, tone, hasWrites }: BannerContent) {
   );
 
   return (
-    <View role="status" aria-live="polite" style={{ paddingTop: insets.top }}>
+    <View role="status" style={{ paddingTop: insets.top }}>
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
       {hasWrites ? (
         <Touchable

@@ -4,6 +4,7 @@ import { Keyboard } from "react-native";
 
 import { useTheme } from "@contexts/ThemeContext";
 import { useDevice } from "@device/DeviceContext";
+import { useToday } from "@hooks/useToday";
 import { formatDayAndMonth, formatIsoDate } from "@utils/dates";
 
 import type { FieldProps } from "./Field";
@@ -21,6 +22,7 @@ export function DateField(props: DateFieldProps) {
   const { value, minimumDate, maximumDate, onChange, ...fieldProps } = props;
   const { datePicker } = useDevice();
   const { scheme, colors } = useTheme();
+  const today = useToday();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const dateLabel = formatDayAndMonth(value);
 
@@ -39,7 +41,7 @@ export function DateField(props: DateFieldProps) {
       <SelectField
         {...fieldProps}
         icon="calendar-outline"
-        value={value === formatIsoDate(new Date()) ? `Today, ${dateLabel}` : dateLabel}
+        value={value === today ? `Today, ${dateLabel}` : dateLabel}
         onPress={toggleCalendar}
       />
       {isCalendarOpen && (

@@ -5,6 +5,7 @@ import { Icon } from "@components/media/Icon";
 import { AppText } from "@components/typography/AppText";
 import { radii, sizes, spacing } from "@constants/theme";
 import { createThemedStyles } from "@contexts/ThemeContext";
+import { useAnnouncement } from "@hooks/useAnnouncement";
 
 export type FieldProps = {
   label: string;
@@ -25,6 +26,8 @@ export function Field({
   children,
 }: PropsWithChildren<FieldProps>) {
   const styles = useFieldStyles();
+  useAnnouncement(error);
+
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && (
@@ -34,7 +37,7 @@ export function Field({
       )}
       {children}
       {error ? (
-        <View accessible role="alert" aria-live="polite" style={styles.error}>
+        <View accessible role="alert" style={styles.error}>
           <Icon name="alert-circle" size={18} color="danger" />
           <AppText variant="small" color="danger" style={styles.errorText}>
             {error}

@@ -1,7 +1,7 @@
 import { Children, isValidElement, type PropsWithChildren } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { radii } from "@constants/theme";
+import { radii, spacing } from "@constants/theme";
 import { createThemedStyles } from "@contexts/ThemeContext";
 
 import { Divider } from "./Divider";
@@ -34,6 +34,17 @@ export function CardGroup({ children }: PropsWithChildren) {
     </View>
   );
 }
+
+export const cardGroupStyles = StyleSheet.create({
+  /** The layout of one row. */
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+});
 
 const useStyles = createThemedStyles((colors) => ({
   item: {

@@ -1,12 +1,17 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
-import { Keyboard, ScrollView, TextInput, type KeyboardEvent } from "react-native";
+import { DeviceEventEmitter, ScrollView, TextInput } from "react-native";
 
 import { KeyboardAwareScrollView } from "./KeyboardAwareScrollView";
 
-const VIEWPORT_HEIGHT = 300;
+function resizeViewport(height: number) {
+  fireEvent(screen.root, "layout", { nativeEvent: { layout: { height } } });
+}
 
-function showKeyboard(inputTop: number) {
-  const addListener = jest.spyOn(Keyboard, "addListener");
+function showKeyboard() {
+  DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates: { screenY: 400 } });
+}
+
+function renderWithFocusedInput(inputTop: number) {
   const input = {
     measureLayout: (_content: unknown, onSuccess: (...layout: number[]) => void) =>
       onSuccess(0, inputTop, 300, 48),
@@ -17,18 +22,34 @@ function showKeyboard(inputTop: number) {
       <TextInput aria-label="Price" />
     </KeyboardAwareScrollView>,
   );
-  fireEvent(screen.root, "layout", { nativeEvent: { layout: { height: VIEWPORT_HEIGHT } } });
-  addListener.mock.lastCall?.[1]({} as KeyboardEvent);
+  resizeViewport(700);
 }
 
-it("scrolls a covered input into view, with room for its error", () => {
-  showKeyboard(400);
+afterEach(() => DeviceEventEmitter.emit("keyboardDidHide", {}));
+
+it("scrolls to a covered input when the layout precedes the keyboard event, as on iOS", () => {
+  renderWithFocusedInput(400);
+
+  resizeViewport(300);
+  showKeyboard();
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 196 });
 });
 
-it("stays still when the input is already in view", () => {
-  showKeyboard(100);
+it("scrolls to a covered input when the layout follows the keyboard event, as on Android", () => {
+  renderWithFocusedInput(400);
+
+  showKeyboard();
+  resizeViewport(300);
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 196 });
+});
+
+it("stays still when the input remains in view", () => {
+  renderWithFocusedInput(100);
+
+  showKeyboard();
+  resizeViewport(300);
 
   expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
 });

@@ -1,10 +1,11 @@
-import { useEffect, useRef, type PropsWithChildren } from "react";
+import { useEffect, useEffectEvent, useRef, type PropsWithChildren } from "react";
 import {
   Keyboard,
   ScrollView,
   StyleSheet,
   TextInput,
   View,
+  type LayoutChangeEvent,
   type StyleProp,
   type ViewStyle,
 } from "react-native";
@@ -21,25 +22,35 @@ export function KeyboardAwareScrollView({ contentStyle, children }: KeyboardAwar
   const heightRef = useRef(0);
   const offsetRef = useRef(0);
 
-  useEffect(() => {
-    const subscription = Keyboard.addListener("keyboardDidShow", () => {
-      const input = TextInput.State.currentlyFocusedInput();
-      if (!input || !contentRef.current) return;
-      // The callback is not run for an input that is outside the content.
-      input.measureLayout(contentRef.current, (_x, top, _width, height) => {
-        const requiredOffset = Math.min(top, top + height + BOTTOM_MARGIN - heightRef.current);
-        if (requiredOffset > offsetRef.current)
-          scrollViewRef.current?.scrollTo({ y: requiredOffset });
-      });
+  function revealFocusedInput() {
+    const input = TextInput.State.currentlyFocusedInput();
+    if (!input || !contentRef.current) return;
+    // The callback is not run for an input that is outside the content.
+    input.measureLayout(contentRef.current, (_x, top, _width, height) => {
+      const requiredOffset = Math.min(top, top + height + BOTTOM_MARGIN - heightRef.current);
+      if (requiredOffset > offsetRef.current) {
+        scrollViewRef.current?.scrollTo({ y: requiredOffset });
+      }
     });
+  }
+
+  // The layout that makes room precedes `keyboardDidShow` on iOS, and follows it on Android.
+  const handleKeyboardShow = useEffectEvent(revealFocusedInput);
+  useEffect(() => {
+    const subscription = Keyboard.addListener("keyboardDidShow", () => handleKeyboardShow());
     return () => subscription.remove();
   }, []);
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent) {
+    heightRef.current = nativeEvent.layout.height;
+    if (Keyboard.isVisible()) revealFocusedInput();
+  }
 
   return (
     <ScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
-      onLayout={({ nativeEvent }) => (heightRef.current = nativeEvent.layout.height)}
+      onLayout={handleLayout}
       onScroll={({ nativeEvent }) => (offsetRef.current = nativeEvent.contentOffset.y)}
       scrollEventThrottle={100}
       contentContainerStyle={styles.container}

@@ -6,6 +6,8 @@ import { Icon, type IconName } from "@components/media/Icon";
 import { AppText } from "@components/typography/AppText";
 import { spacing } from "@constants/theme";
 
+import { cardGroupStyles } from "./CardGroup";
+
 type ListRowProps = Omit<TouchableProps, "label" | "children"> & {
   title: string;
   subtitle?: string;
@@ -81,14 +83,7 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    minHeight: 52,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
-  },
+  row: { ...cardGroupStyles.row, minHeight: 52 },
   texts: {
     flex: 1,
     flexDirection: "row",

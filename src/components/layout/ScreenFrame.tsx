@@ -11,31 +11,57 @@ import { createThemedStyles, useTheme } from "@contexts/ThemeContext";
 
 import { KeyboardAwareScrollView } from "./KeyboardAwareScrollView";
 
-type ScreenFrameProps = PropsWithChildren<{
+type ScreenShellProps = PropsWithChildren<{
   title: string;
   /** Defaults to `none` on a tab and to `back` elsewhere. */
   backButton?: TitleBarProps["backButton"];
-  onBack?: () => void;
   /** One `IconButton` for the title bar. */
   action?: ReactNode;
+  /** A dark colour (or `transparent`, over a camera) to draw under a white title. */
+  backgroundColor?: string;
+}>;
+
+type ScreenBodyProps = PropsWithChildren<{
   /** The main action, kept above the keyboard and the home bar. */
   bottomBar?: ReactNode;
   /** Wraps `children` in a padded scroll view. Leave it off when the child is a list. */
   isScrollable?: boolean;
-  /** A dark colour (or `transparent`, over a camera) to use as the ground, under a white title. */
-  backgroundColor?: string;
 }>;
 
-export function ScreenFrame(props: ScreenFrameProps) {
-  const { title, backButton, onBack, action, bottomBar, isScrollable, backgroundColor, children } =
-    props;
+function useIsTabScreen(): boolean {
+  return use(BottomTabBarHeightContext) !== undefined;
+}
+
+/** On a tab, the tab bar already covers the inset. */
+function useBottomInset(): number {
+  const { bottom } = useSafeAreaInsets();
+  return useIsTabScreen() ? 0 : bottom;
+}
+
+export function ScreenFrame(props: ScreenShellProps & ScreenBodyProps) {
+  const { bottomBar, isScrollable, children, ...shellProps } = props;
+  return (
+    <ScreenShell {...shellProps}>
+      <ScreenBody bottomBar={bottomBar} isScrollable={isScrollable}>
+        {children}
+      </ScreenBody>
+    </ScreenShell>
+  );
+}
+
+/**
+ * The title bar and keyboard avoidance. A screen that swaps its `ScreenBody` while the keyboard is
+ * open must keep one shell, since a new one learns of the keyboard only from its next event.
+ */
+export function ScreenShell(props: ScreenShellProps) {
+  const { title, backButton, action, backgroundColor, children } = props;
   const styles = useStyles();
   const { scheme, colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const isTabScreen = use(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = isTabScreen ? 0 : insets.bottom;
-  const hasDarkGround = scheme === "dark" || backgroundColor !== undefined;
+  const isTabScreen = useIsTabScreen();
+  const bottomInset = useBottomInset();
+  const hasDarkBackground = scheme === "dark" || backgroundColor !== undefined;
 
   // KeyboardAvoidingView assumes that it starts at the top of the window; the Offline banner moves it.
   const frameRef = useRef<View>(null);
@@ -50,7 +76,7 @@ export function ScreenFrame(props: ScreenFrameProps) {
       onLayout={measureTopOffset}
       style={[styles.fill, { backgroundColor: backgroundColor ?? colors.background }]}
     >
-      {isFocused && insets.top > 0 && <StatusBar style={hasDarkGround ? "light" : "dark"} />}
+      {isFocused && insets.top > 0 && <StatusBar style={hasDarkBackground ? "light" : "dark"} />}
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={topOffset - bottomInset}
@@ -59,26 +85,35 @@ export function ScreenFrame(props: ScreenFrameProps) {
         <TitleBar
           title={title}
           backButton={backButton ?? (isTabScreen ? "none" : "back")}
-          onBack={onBack}
           action={action}
           color={backgroundColor === undefined ? "text" : "white"}
         />
-        <View style={[styles.fill, !bottomBar && { marginBottom: bottomInset }]}>
-          {isScrollable ? (
-            <KeyboardAwareScrollView contentStyle={[screenStyles.content, styles.sections]}>
-              {children}
-            </KeyboardAwareScrollView>
-          ) : (
-            children
-          )}
-        </View>
-        {bottomBar ? (
-          <View style={[styles.bottomBar, { paddingBottom: bottomInset + spacing.md }]}>
-            {bottomBar}
-          </View>
-        ) : null}
+        {children}
       </KeyboardAvoidingView>
     </View>
+  );
+}
+
+export function ScreenBody({ bottomBar, isScrollable, children }: ScreenBodyProps) {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  return (
+    <>
+      <View style={[styles.fill, !bottomBar && { marginBottom: bottomInset }]}>
+        {isScrollable ? (
+          <KeyboardAwareScrollView contentStyle={[screenStyles.content, styles.sections]}>
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          children
+        )}
+      </View>
+      {bottomBar ? (
+        <View style={[styles.bottomBar, { paddingBottom: bottomInset + spacing.md }]}>
+          {bottomBar}
+        </View>
+      ) : null}
+    </>
   );
 }
 

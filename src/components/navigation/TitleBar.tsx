@@ -12,14 +12,12 @@ const TITLE_MAX_FONT_SCALE = 1.3;
 export type TitleBarProps = {
   title: string;
   backButton: "back" | "close" | "none";
-  /** Defaults to leaving the screen. */
-  onBack?: () => void;
   /** One `IconButton`. */
   action?: ReactNode;
   color?: ColorName;
 };
 
-export function TitleBar({ title, backButton, onBack, action, color }: TitleBarProps) {
+export function TitleBar({ title, backButton, action, color }: TitleBarProps) {
   const navigation = useNavigation();
   return (
     <View style={styles.bar}>
@@ -30,7 +28,7 @@ export function TitleBar({ title, backButton, onBack, action, color }: TitleBarP
             iconSize={backButton === "back" ? 30 : 24}
             label={backButton === "back" ? "Back" : "Close"}
             color={color}
-            onPress={onBack ?? navigation.goBack}
+            onPress={navigation.goBack}
           />
         )}
       </View>

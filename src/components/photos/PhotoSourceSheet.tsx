@@ -1,17 +1,11 @@
-import { useToast } from "@components/feedback/ToastProvider";
 import { OptionSheet } from "@components/sheets/OptionSheet";
-import { useDevice } from "@device/DeviceContext";
 import type { PhotoSource } from "@device/types";
+import { usePhotoPicker } from "@hooks/usePhotoPicker";
 
 const OPTIONS = [
   { value: "camera", label: "Take a photo", icon: "camera-outline" },
   { value: "library", label: "Pick from photos", icon: "image-outline" },
 ] as const;
-
-const DENIED_MESSAGES: Record<PhotoSource, string> = {
-  camera: "Allow camera access in Settings to take a photo.",
-  library: "Allow photo access in Settings to pick a photo.",
-};
 
 type PhotoSourceSheetProps = {
   isOpen: boolean;
@@ -21,22 +15,11 @@ type PhotoSourceSheetProps = {
 };
 
 export function PhotoSourceSheet({ isOpen, onPick, onClose }: PhotoSourceSheetProps) {
-  const { crashReporter, photoPicker, systemSettings } = useDevice();
-  const showToast = useToast();
+  const pickPhoto = usePhotoPicker();
 
-  async function pickPhoto(source: PhotoSource) {
-    const result = await photoPicker.pickPhoto(source).catch((error: unknown) => {
-      crashReporter.reportError(error);
-      showToast({ message: "Couldn't get that photo. Try again.", kind: "error" });
-    });
-    if (result?.status === "picked") onPick(result.uri);
-    if (result?.status === "denied") {
-      showToast({
-        message: DENIED_MESSAGES[source],
-        kind: "error",
-        action: { label: "Settings", onPress: () => void systemSettings.open() },
-      });
-    }
+  async function handleSelect(source: PhotoSource) {
+    const uri = await pickPhoto(source);
+    if (uri !== null) onPick(uri);
   }
 
   return (
@@ -44,7 +27,7 @@ export function PhotoSourceSheet({ isOpen, onPick, onClose }: PhotoSourceSheetPr
       isOpen={isOpen}
       title="Add a photo"
       options={OPTIONS}
-      onSelect={pickPhoto}
+      onSelect={handleSelect}
       onClose={onClose}
     />
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import type { ProductSummary } from "@api/queries/products";
 import { Touchable } from "@components/buttons/Touchable";
 import { Badge } from "@components/feedback/Badge";
+import { cardGroupStyles } from "@components/layout/CardGroup";
 import { AppText } from "@components/typography/AppText";
 import type { Category } from "@constants/categories";
 import { spacing } from "@constants/theme";
@@ -84,7 +85,7 @@ function RowLayout(props: RowLayoutProps) {
         .filter(Boolean)
         .join(", ")}
       onPress={() => onPress()}
-      style={styles.row}
+      style={cardGroupStyles.row}
     >
       {!isLargeText && <ProductImage url={imageUrl} category={category} size={64} />}
       <View style={styles.texts}>
@@ -106,13 +107,6 @@ function RowLayout(props: RowLayoutProps) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
-  },
   texts: { flex: 1 },
   title: { lineHeight: 22 },
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },

@@ -6,6 +6,7 @@ import { Button } from "@components/buttons/Button";
 import { Stars } from "@components/media/Stars";
 import { AppText } from "@components/typography/AppText";
 import { spacing } from "@constants/theme";
+import { useToday } from "@hooks/useToday";
 import { formatRelativeDate } from "@utils/dates";
 import { joinDetails } from "@utils/text";
 
@@ -14,11 +15,12 @@ const COLLAPSED_LENGTH = 320;
 
 /** The line under a review's title: its stars, "Purchased" and its date. */
 export function ReviewDetails({ review }: { review: Review }) {
+  const today = useToday();
   return (
     <View style={styles.details}>
       <Stars rating={review.stars} size={15} />
       <AppText variant="caption" color="muted" style={styles.detailsText}>
-        {joinDetails(review.purchased && "Purchased", formatRelativeDate(review.createdAt))}
+        {joinDetails(review.purchased && "Purchased", formatRelativeDate(review.createdAt, today))}
       </AppText>
     </View>
   );

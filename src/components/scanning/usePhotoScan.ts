@@ -3,22 +3,20 @@ import { useRef } from "react";
 import { useToast } from "@components/feedback/ToastProvider";
 import { useDevice } from "@device/DeviceContext";
 import type { ScannedCode, Symbology } from "@device/types";
+import { usePhotoPicker } from "@hooks/usePhotoPicker";
 
 /** Returns a function that lets the user pick a photo, and passes its codes to `onScan`. */
 export function usePhotoScan(symbologies: Symbology[], onScan: (codes: ScannedCode[]) => void) {
-  const { crashReporter, photoDecoder, photoPicker, systemSettings } = useDevice();
+  const { crashReporter, photoDecoder } = useDevice();
+  const pickPhoto = usePhotoPicker();
   const showToast = useToast();
   const isScanningRef = useRef(false);
 
   async function decodePickedPhoto() {
-    const photo = await photoPicker.pickPhoto("library");
-    if (photo.status === "denied") {
-      const action = { label: "Settings", onPress: systemSettings.open };
-      showToast({ kind: "error", message: "Allow access to your photos in Settings", action });
-    }
-    if (photo.status !== "picked") return;
+    const uri = await pickPhoto("library");
+    if (uri === null) return;
 
-    const codes = await photoDecoder.decodePhoto(photo.uri, symbologies);
+    const codes = await photoDecoder.decodePhoto(uri, symbologies);
     if (codes.length > 0) {
       onScan(codes);
     } else {

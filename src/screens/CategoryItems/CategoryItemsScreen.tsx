@@ -13,6 +13,7 @@ import { categories, type Category } from "@constants/categories";
 import { spacing } from "@constants/theme";
 import { useMoney } from "@hooks/useMoney";
 import { useSession } from "@hooks/useSession";
+import { useToday } from "@hooks/useToday";
 import type { RootScreenProps } from "@navigation/routes";
 import { AmountRow } from "@screens/Receipts/components/AmountRow";
 import { ReceiptsSignedOut } from "@screens/Receipts/components/ReceiptsSignedOut";
@@ -23,8 +24,8 @@ import { formatShare, getStoreLabel } from "@utils/receipts";
 import { joinDetails } from "@utils/text";
 
 export function CategoryItemsScreen({ navigation, route }: RootScreenProps<"CategoryItems">) {
-  const { month } = route.params;
-  const category = route.params.category as Category;
+  const today = useToday();
+  const { month, category } = route.params;
   const { label, icon } = categories[category];
   const { isSignedIn } = useSession();
   const { formatMoney } = useMoney();
@@ -44,7 +45,7 @@ export function CategoryItemsScreen({ navigation, route }: RootScreenProps<"Cate
               title={item.name ?? "Not itemised"}
               subtitle={joinDetails(
                 getStoreLabel(item.storeName),
-                formatRelativeDate(item.purchasedAt),
+                formatRelativeDate(item.purchasedAt, today),
               )}
               amount={formatMoney(item.amountMinor)}
               onPress={() => navigation.navigate("ReceiptDetail", { receiptId: item.receiptId })}

@@ -12,6 +12,7 @@ import { ConfirmSheet } from "@components/sheets/ConfirmSheet";
 import { SectionHeading } from "@components/typography/SectionHeading";
 import { spacing } from "@constants/theme";
 import { useHistory, useHistoryActions, type HistoryEntry } from "@hooks/useHistory";
+import { useToday } from "@hooks/useToday";
 import type { RootScreenProps } from "@navigation/routes";
 import { formatRelativeDate } from "@utils/dates";
 
@@ -20,10 +21,10 @@ import { HistoryRow } from "./components/HistoryRow";
 /** Each mounted row refreshes its product, so few rows are kept off screen. */
 const WINDOW_SIZE = 3;
 
-function groupEntriesByDay(entries: HistoryEntry[]) {
+function groupEntriesByDay(entries: HistoryEntry[], today: string) {
   const entriesByDay = new Map<string, HistoryEntry[]>();
   for (const entry of entries) {
-    const day = formatRelativeDate(entry.viewedAt);
+    const day = formatRelativeDate(entry.viewedAt, today);
     entriesByDay.set(day, [...(entriesByDay.get(day) ?? []), entry]);
   }
   return Array.from(entriesByDay, ([day, data]) => ({ key: day, data }));
@@ -34,6 +35,7 @@ export function HistoryScreen({ navigation }: RootScreenProps<"History">) {
   const { clearHistory } = useHistoryActions();
   const showToast = useToast();
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
+  const today = useToday();
   const entries = historyQuery.data ?? [];
 
   function handleClear() {
@@ -81,7 +83,7 @@ export function HistoryScreen({ navigation }: RootScreenProps<"History">) {
       }
     >
       <SectionList
-        sections={groupEntriesByDay(entries)}
+        sections={groupEntriesByDay(entries, today)}
         keyExtractor={(entry) => entry.gtin}
         renderSectionHeader={({ section }) => (
           <SectionHeading title={section.key} style={styles.heading} />

@@ -1,5 +1,6 @@
 import { act, screen, userEvent, waitFor, within } from "@testing-library/react-native";
 
+import { pressButton } from "../../../test/pressButton";
 import { renderApp } from "../../../test/renderApp";
 
 const PRICE_CARD = /^Price · 10× the average/;
@@ -56,7 +57,7 @@ it("undoes a decision from its toast", async () => {
   await pressCardButton(REVIEW_CARD, "Hide");
   await screen.findByRole("tab", { name: "Queue · 3" });
 
-  await userEvent.press(await screen.findByRole("button", { name: "Undo" }));
+  await pressButton("Undo");
 
   expect(await screen.findByLabelText(REVIEW_CARD)).toBeOnTheScreen();
 });
@@ -102,7 +103,7 @@ it("loads the next page", async () => {
     },
   });
 
-  await userEvent.press(await screen.findByRole("button", { name: "Show more" }));
+  await pressButton("Show more");
 
   await waitFor(() => expect(screen.queryByRole("button", { name: "Show more" })).toBeNull());
   expect(app.api.getRequests("GET /moderation/queue").at(-1)?.query).toEqual({ page: "2" });

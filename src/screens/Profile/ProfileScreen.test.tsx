@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { SAMPLE_USERS } from "../../../dev/api/users";
 import { renameAccount } from "../../../test/accountSteps";
@@ -102,6 +102,32 @@ it("remembers the appearance", async () => {
   expect(await screen.findByRole("button", { name: "Appearance, Dark" })).toBeOnTheScreen();
 });
 
+describe("closing the display name sheet after typing", () => {
+  async function typeNameAndClose() {
+    await renderApp({ route, account: "member" });
+    await pressButton("Edit display name");
+    await userEvent.paste(await screen.findByLabelText("Display name"), "Anya");
+    fireEvent(screen.getByLabelText("Your name"), "accessibilityEscape");
+  }
+
+  it("keeps the text on Keep editing", async () => {
+    await typeNameAndClose();
+
+    await pressButton("Keep editing");
+
+    expect(await screen.findByLabelText("Display name")).toHaveDisplayValue("Anya");
+  });
+
+  it("drops the text on Discard", async () => {
+    await typeNameAndClose();
+
+    await pressButton("Discard");
+
+    await pressButton("Edit display name");
+    expect(await screen.findByLabelText("Display name")).toHaveDisplayValue("Anna");
+  });
+});
+
 describe("signing out", () => {
   it("removes the token and everything stored for the account", async () => {
     const app = await renderApp({ route, account: "member" });
@@ -140,6 +166,28 @@ describe("deleting the account", () => {
     expect(await screen.findByText("Your account has been deleted")).toBeOnTheScreen();
     expect(app.api.getRequests("DELETE /me")).toHaveLength(1);
     expect(await listMemberStorageKeys()).toEqual([]);
+  });
+
+  it("clears its queue on a retry after the first response was lost", async () => {
+    const app = await renderWithUnsentWrite();
+    app.faults.add({ kind: "lostResponse", route: "DELETE /me", count: 1 });
+    await confirmDeletion();
+    await screen.findByText(/Can't reach Tillfinch/);
+
+    await confirmDeletion();
+
+    expect(await screen.findByText("Your account has been deleted")).toBeOnTheScreen();
+    await waitFor(async () => expect(await listMemberStorageKeys()).toEqual([]));
+  });
+
+  it("clears its queue when it was deleted on another phone", async () => {
+    const app = await renderWithUnsentWrite();
+    app.api.records.users = [];
+
+    await app.setAppState("active");
+
+    expect(await screen.findByText("Your account has been deleted")).toBeOnTheScreen();
+    await waitFor(async () => expect(await listMemberStorageKeys()).toEqual([]));
   });
 
   it("changes nothing if the server cannot be reached", async () => {

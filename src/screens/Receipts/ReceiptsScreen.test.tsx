@@ -42,6 +42,29 @@ test("sends the phone's date for the comparison", async () => {
   expect(app.api.getRequests("GET /spending")[0]?.query.today).toBe(formatIsoDate(new Date()));
 });
 
+describe("when the app resumes on a later date", () => {
+  afterEach(() => jest.useRealTimers());
+
+  async function resumeOn(date: Date) {
+    jest.useFakeTimers({ now: new Date(2027, 0, 30, 20), advanceTimers: true });
+    const app = await openReceipts();
+    jest.setSystemTime(date);
+    await app.setAppState("active");
+  }
+
+  test("no longer dates yesterday's receipt today", async () => {
+    await resumeOn(new Date(2027, 0, 31, 8));
+
+    expect(await screen.findByText(/^Yesterday, 12:30/)).toBeOnTheScreen();
+  });
+
+  test("moves on to the new month", async () => {
+    await resumeOn(new Date(2027, 1, 1, 8));
+
+    expect(await screen.findByText("February 2027")).toBeOnTheScreen();
+  });
+});
+
 test("steps back to the earliest month and no further", async () => {
   await openReceipts();
   expect(screen.getByRole("button", { name: "Next month" })).toBeDisabled();

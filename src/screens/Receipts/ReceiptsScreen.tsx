@@ -5,8 +5,8 @@ import { IconButton } from "@components/buttons/IconButton";
 import { EmptyState } from "@components/feedback/EmptyState";
 import { ScreenFrame } from "@components/layout/ScreenFrame";
 import { useSession } from "@hooks/useSession";
+import { useCurrentMonth } from "@hooks/useToday";
 import type { TabParamList } from "@navigation/routes";
-import { getCurrentMonth } from "@utils/receipts";
 
 import { MonthList } from "./components/MonthList";
 import { ReceiptsSignedOut } from "./components/ReceiptsSignedOut";
@@ -19,6 +19,7 @@ export function ReceiptsScreen({
 }: BottomTabScreenProps<TabParamList, "Receipts">) {
   const { isSignedIn } = useSession();
   const { query, months } = useSpendingMonths();
+  const currentMonth = useCurrentMonth();
   const openScanner = () => navigation.navigate("Scan");
 
   if (!isSignedIn) return <ReceiptsSignedOut title={TITLE} />;
@@ -42,7 +43,7 @@ export function ReceiptsScreen({
       action={<IconButton icon="qrcode-scan" label="Open the scanner" onPress={openScanner} />}
     >
       <MonthList
-        month={route.params?.month ?? getCurrentMonth()}
+        month={route.params?.month ?? currentMonth}
         onChangeMonth={(month) => navigation.setParams({ month })}
         onScan={openScanner}
       />

@@ -1,4 +1,5 @@
 import { screen, userEvent } from "@testing-library/react-native";
+import { KeyboardAvoidingView } from "react-native";
 
 import { enterCode, requestCode, signInAs } from "../../../test/accountSteps";
 import { pressButton } from "../../../test/pressButton";
@@ -40,6 +41,19 @@ it("starts no session until the name is chosen", async () => {
 
   expect(await screen.findByText("Enter a name.")).toBeOnTheScreen();
   expect(await app.phone.device.keychain.getToken()).toBeNull();
+});
+
+it("keeps its keyboard avoidance from one step to the next", async () => {
+  await renderApp({ route: { name: "SignIn" } });
+  await screen.findByLabelText("Email");
+  const listInstances = () =>
+    screen.UNSAFE_getAllByType(KeyboardAvoidingView).map(({ instance }) => instance);
+  const initialInstances = listInstances();
+
+  await requestCode("anna@example.com");
+  await screen.findByLabelText("Code");
+
+  expect(listInstances().every((instance) => initialInstances.includes(instance))).toBe(true);
 });
 
 it("refuses a mistyped email without a request", async () => {

@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import type { Schemas } from "@api/types";
+import { ScreenShell } from "@components/layout/ScreenFrame";
 
 import { CodeStep } from "./components/CodeStep";
 import { EmailStep } from "./components/EmailStep";
@@ -21,23 +22,24 @@ export function SignInScreen() {
     else await completeSignIn(verification);
   }
 
-  switch (step.name) {
-    case "email":
-      return (
+  return (
+    <ScreenShell title="Sign in" backButton="close">
+      {step.name === "email" && (
         <EmailStep
           initialEmail={step.email}
           onCodeSent={(email) => setStep({ name: "code", email })}
         />
-      );
-    case "code":
-      return (
+      )}
+      {step.name === "code" && (
         <CodeStep
           email={step.email}
           onVerified={handleVerified}
           onChangeEmail={() => setStep({ name: "email", email: step.email })}
         />
-      );
-    case "displayName":
-      return <NameStep verification={step.verification} onSaved={completeSignIn} />;
-  }
+      )}
+      {step.name === "displayName" && (
+        <NameStep verification={step.verification} onSaved={completeSignIn} />
+      )}
+    </ScreenShell>
+  );
 }

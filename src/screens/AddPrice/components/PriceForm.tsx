@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { subDays } from "date-fns";
+import { endOfDay, parseISO, subDays } from "date-fns";
 import { Controller, useForm } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import type { z } from "zod";
@@ -18,6 +18,7 @@ import { AppText } from "@components/typography/AppText";
 import { typography } from "@constants/theme";
 import { useIsOnline } from "@hooks/useIsOnline";
 import { useMoney } from "@hooks/useMoney";
+import { useToday } from "@hooks/useToday";
 import { useUnsavedChangesGuard } from "@hooks/useUnsavedChangesGuard";
 import { useWriteQueue } from "@hooks/useWriteQueue";
 import { createRecordId } from "@utils/createRecordId";
@@ -38,7 +39,7 @@ export function PriceForm({ gtin, regionId, regionName, storeName = "" }: PriceF
   const { enqueue } = useWriteQueue();
   const showToast = useToast();
   const isOnline = useIsOnline();
-  const today = new Date();
+  const today = parseISO(useToday());
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(priceFormSchema),
     defaultValues: { amount: "", storeName, observedAt: formatIsoDate(today) },
@@ -120,7 +121,7 @@ export function PriceForm({ gtin, regionId, regionName, storeName = "" }: PriceF
             label="Date"
             value={field.value}
             minimumDate={subDays(today, MAX_AGE_DAYS)}
-            maximumDate={today}
+            maximumDate={endOfDay(today)}
             onChange={field.onChange}
           />
         )}

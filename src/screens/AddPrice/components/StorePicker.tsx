@@ -8,6 +8,7 @@ import { Avatar } from "@components/media/Avatar";
 import { OptionList, type Option } from "@components/sheets/OptionList";
 import { AppText } from "@components/typography/AppText";
 import { getStoreNameKey, MAX_STORE_NAME_LENGTH } from "@utils/storeNames";
+import { storeNameSchema } from "@utils/storeNameSchema";
 
 /** The sheet is not virtualised, so a long list is narrowed by typing. */
 const MAX_LISTED_STORES = 30;
@@ -32,7 +33,7 @@ export function StorePicker({ regionId, selectedName, onSelect }: StorePickerPro
     .sort((first, second) => getMatchRank(first, typedKey) - getMatchRank(second, typedKey));
   const exactName = matchingNames.find((name) => getStoreNameKey(name) === typedKey);
   const newName =
-    !exactName && !isTooLong && /[\p{L}\p{N}]/u.test(typedName) ? typedName : undefined;
+    !exactName && storeNameSchema.safeParse(typedName).success ? typedName : undefined;
 
   const options: Option<string>[] = matchingNames
     .slice(0, MAX_LISTED_STORES)

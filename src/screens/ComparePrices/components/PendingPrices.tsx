@@ -4,6 +4,7 @@ import type { PriceWrite } from "@api/queries/prices";
 import { Badge, PendingBadge } from "@components/feedback/Badge";
 import { CardGroup } from "@components/layout/CardGroup";
 import { useMoney } from "@hooks/useMoney";
+import { useToday } from "@hooks/useToday";
 import { formatRelativeDate } from "@utils/dates";
 import { joinDetails } from "@utils/text";
 
@@ -18,6 +19,7 @@ const STATUS_BADGES = {
 /** The member's queued prices. They stay out of the ranking, since the server may flag them. */
 export function PendingPrices({ writes }: { writes: PriceWrite[] }) {
   const { formatMoney } = useMoney();
+  const today = useToday();
   return (
     <CardGroup>
       {writes.map(({ id, payload, status }) => (
@@ -26,7 +28,7 @@ export function PendingPrices({ writes }: { writes: PriceWrite[] }) {
             tone="warning"
             storeName={payload.storeName}
             amount={formatMoney(payload.amountMinor)}
-            details={joinDetails(formatRelativeDate(payload.observedAt), "You")}
+            details={joinDetails(formatRelativeDate(payload.observedAt, today), "You")}
             badge={STATUS_BADGES[status]}
           />
         </View>

@@ -7,6 +7,7 @@ import type { Option } from "@components/sheets/OptionList";
 import { OptionSheet } from "@components/sheets/OptionSheet";
 import { useMemberAction } from "@hooks/useMemberAction";
 import { useMoney } from "@hooks/useMoney";
+import { useToday } from "@hooks/useToday";
 
 import { describePrice } from "../describePrice";
 
@@ -32,6 +33,7 @@ export function PriceOptionsSheet({ gtin, price, onClose }: PriceOptionsSheetPro
   const runAsMember = useMemberAction();
   const { formatMoney } = useMoney();
   const [reportedPriceId, setReportedPriceId] = useState<string | null>(null);
+  const today = useToday();
 
   function runAction(action: Action, { id, store }: StorePrice) {
     if (action === "report") setReportedPriceId(id);
@@ -44,7 +46,7 @@ export function PriceOptionsSheet({ gtin, price, onClose }: PriceOptionsSheetPro
         <OptionSheet
           isOpen
           title={`${formatMoney(price.amountMinor)} at ${price.store.name}`}
-          message={describePrice(price, null)}
+          message={describePrice(price, null, today)}
           options={price.isOwn ? [UPDATE_OPTION] : [UPDATE_OPTION, REPORT_OPTION]}
           onSelect={(action) => runAction(action, price)}
           onClose={onClose}

@@ -9,6 +9,7 @@ import { spacing } from "@constants/theme";
 import type { Coordinates } from "@device/types";
 import { useLayoutSize } from "@hooks/useLayoutSize";
 import { useMoney } from "@hooks/useMoney";
+import { useToday } from "@hooks/useToday";
 import { StoreBenefits } from "@screens/Wallet/components/StoreBenefits";
 
 import { describePrice } from "../describePrice";
@@ -25,9 +26,10 @@ export function PriceRow({ price, origin, badgeLabel, onPress }: PriceRowProps) 
   const navigation = useNavigation();
   const { formatMoney } = useMoney();
   const { isLargeText, isNarrow } = useLayoutSize();
+  const today = useToday();
   const { store, orderUrl } = price;
   const amount = formatMoney(price.amountMinor);
-  const details = describePrice(price, origin);
+  const details = describePrice(price, origin, today);
 
   const orderButton = orderUrl !== null && (
     <Button

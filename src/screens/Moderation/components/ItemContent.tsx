@@ -9,6 +9,7 @@ import { AppText } from "@components/typography/AppText";
 import { categories } from "@constants/categories";
 import { spacing } from "@constants/theme";
 import { useMoney } from "@hooks/useMoney";
+import { useToday } from "@hooks/useToday";
 import { formatRelativeDate } from "@utils/dates";
 import { joinDetails } from "@utils/text";
 
@@ -23,7 +24,7 @@ export function ItemContent({ item }: ItemProps) {
     <View style={styles.content}>
       {item.review && <ReviewContent item={item} review={item.review} />}
       {item.price && <PriceContent item={item} price={item.price} />}
-      {item.kind === "product" && <ProductContent item={item} />}
+      {item.kind === "product" && <SubmissionContent item={item} />}
     </View>
   );
 }
@@ -44,6 +45,7 @@ function ReviewContent({ item, review }: ItemProps & { review: Schemas["Moderate
 
 function PriceContent({ item, price }: ItemProps & { price: Schemas["ModeratedPrice"] }) {
   const { formatMoney } = useMoney();
+  const today = useToday();
   const { product, authorName } = item;
   const { amountMinor, averageMinor, storeName, source, observedAt } = price;
   return (
@@ -59,14 +61,14 @@ function PriceContent({ item, price }: ItemProps & { price: Schemas["ModeratedPr
         {joinDetails(
           averageMinor === null ? "No average yet" : `Average ${formatMoney(averageMinor)}`,
           source === "feed" ? "Store feed" : (authorName ?? UNKNOWN_AUTHOR_NAME),
-          formatRelativeDate(observedAt),
+          formatRelativeDate(observedAt, today),
         )}
       </AppText>
     </>
   );
 }
 
-function ProductContent({ item: { product, authorName } }: ItemProps) {
+function SubmissionContent({ item: { product, authorName } }: ItemProps) {
   return (
     <>
       <ProductHeading

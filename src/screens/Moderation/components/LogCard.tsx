@@ -7,6 +7,7 @@ import { Card } from "@components/layout/Card";
 import { AppText } from "@components/typography/AppText";
 import { spacing } from "@constants/theme";
 import { useModerationActions } from "@hooks/useModerationActions";
+import { useToday } from "@hooks/useToday";
 import { formatRelativeDate, formatTime } from "@utils/dates";
 import { joinDetails } from "@utils/text";
 
@@ -19,6 +20,7 @@ const DECISION_BADGES = {
 
 export function LogCard({ entry }: { entry: ModerationLogEntry }) {
   const { undoAction, isUndoing } = useModerationActions();
+  const today = useToday();
   const { item, createdAt } = entry;
   const badge = DECISION_BADGES[entry.decision];
 
@@ -37,7 +39,7 @@ export function LogCard({ entry }: { entry: ModerationLogEntry }) {
         <AppText variant="caption" color="muted" style={styles.details}>
           {joinDetails(
             entry.moderatorName,
-            `${formatRelativeDate(createdAt)}, ${formatTime(createdAt)}`,
+            `${formatRelativeDate(createdAt, today)}, ${formatTime(createdAt)}`,
           )}
         </AppText>
       </View>

@@ -7,6 +7,7 @@ import { IconButton } from "@components/buttons/IconButton";
 import { Avatar } from "@components/media/Avatar";
 import { AppText } from "@components/typography/AppText";
 import { spacing } from "@constants/theme";
+import { useToday } from "@hooks/useToday";
 import type { WriteDescription } from "@offline/defineWrite";
 import type { QueuedWrite } from "@offline/WriteStorage";
 import { formatRelativeDate, formatTime } from "@utils/dates";
@@ -24,6 +25,7 @@ type WriteRowProps = {
 };
 
 export function WriteRow({ write, onRetry, onDiscard, onDismiss }: WriteRowProps) {
+  const today = useToday();
   const { icon, title, detail } =
     writeDefinitions.get(write.type)?.describe(write.payload) ?? UNREADABLE_DESCRIPTION;
   const createdAt = new Date(write.createdAt).toISOString();
@@ -41,7 +43,7 @@ export function WriteRow({ write, onRetry, onDiscard, onDismiss }: WriteRowProps
             </AppText>
           ) : null}
           <AppText variant="caption" color="muted">
-            {formatRelativeDate(createdAt)}, {formatTime(createdAt)}
+            {formatRelativeDate(createdAt, today)}, {formatTime(createdAt)}
           </AppText>
           {write.message !== undefined && (
             <AppText variant="small" color="danger" style={styles.message}>

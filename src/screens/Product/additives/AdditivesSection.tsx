@@ -4,13 +4,13 @@ import { StyleSheet, View } from "react-native";
 import type { Product } from "@api/queries/products";
 import type { Schemas } from "@api/types";
 import { Touchable } from "@components/buttons/Touchable";
-import { CardGroup } from "@components/layout/CardGroup";
+import { CardGroup, cardGroupStyles } from "@components/layout/CardGroup";
 import { ListRow } from "@components/layout/ListRow";
 import { Avatar } from "@components/media/Avatar";
 import { Icon } from "@components/media/Icon";
 import { AppText } from "@components/typography/AppText";
 import { SectionHeading } from "@components/typography/SectionHeading";
-import { spacing, tones } from "@constants/theme";
+import { tones } from "@constants/theme";
 
 import { AdditiveSheet } from "./AdditiveSheet";
 import { getHazardLevel } from "./hazardLevels";
@@ -60,7 +60,7 @@ function AdditiveRow({ additive, onPress }: { additive: Additive; onPress: () =>
     <Touchable
       label={`${name ? `${code} ${name}` : code}, ${label}`}
       onPress={onPress}
-      style={styles.row}
+      style={cardGroupStyles.row}
     >
       <Avatar name={String(hazard ?? "?")} tone={tone} size={32} />
       <View style={styles.texts}>
@@ -77,12 +77,5 @@ function AdditiveRow({ additive, onPress }: { additive: Additive; onPress: () =>
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
-  },
   texts: { flex: 1 },
 });

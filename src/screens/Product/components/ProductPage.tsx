@@ -4,9 +4,11 @@ import { FlatList, StyleSheet, View, type LayoutChangeEvent } from "react-native
 import { useReducedMotion } from "react-native-reanimated";
 
 import type { Product } from "@api/queries/products";
+import { useProductReviews } from "@api/queries/reviews";
 import { queryKeys } from "@api/queryKeys";
 import { ScreenFrame, screenStyles } from "@components/layout/ScreenFrame";
 import { BlacklistBanner } from "@components/products/BlacklistBanner";
+import { loadNextPage, NextPageFooter } from "@components/queries/NextPageFooter";
 import type { RetryableQuery } from "@components/queries/QueryErrorState";
 import { AppText } from "@components/typography/AppText";
 import { spacing } from "@constants/theme";
@@ -17,9 +19,7 @@ import { CompositionSection } from "../additives/CompositionSection";
 import { ComparePricesLink } from "../prices/ComparePricesLink";
 import { PriceHistorySection } from "../prices/PriceHistorySection";
 import { ReviewCard } from "../reviews/ReviewCard";
-import { ReviewListFooter } from "../reviews/ReviewListFooter";
 import { ReviewSummary } from "../reviews/ReviewSummary";
-import { useProductReviews } from "../reviews/useProductReviews";
 import { AlternativesSection } from "./AlternativesSection";
 import { ProductActions } from "./ProductActions";
 import { ProductHeader } from "./ProductHeader";
@@ -104,9 +104,9 @@ export function ProductPage({ product, query }: ProductPageProps) {
           </View>
         )}
         ListHeaderComponent={header}
-        ListFooterComponent={<ReviewListFooter productReviews={productReviews} />}
+        ListFooterComponent={<NextPageFooter query={productReviews.query} />}
         initialNumToRender={3}
-        onEndReached={productReviews.loadMore}
+        onEndReached={() => loadNextPage(productReviews.query)}
         onEndReachedThreshold={1}
         onScroll={({ nativeEvent }) =>
           setIsNameInTitle(

@@ -1,6 +1,7 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { SAMPLE_GTINS } from "../../../../dev/api/sampleProducts";
+import { pressButton } from "../../../../test/pressButton";
 import { renderApp } from "../../../../test/renderApp";
 
 function renderProduct(gtin: string, options?: Parameters<typeof renderApp>[0]) {
@@ -17,7 +18,7 @@ it("shows the number of reviews for each star", async () => {
 it("invites the first review", async () => {
   await renderProduct(SAMPLE_GTINS.bare, { account: "member" });
 
-  await userEvent.press(await screen.findByRole("button", { name: "Write the first review" }));
+  await pressButton("Write the first review");
 
   expect(await screen.findByRole("button", { name: "Save review" })).toBeOnTheScreen();
 });

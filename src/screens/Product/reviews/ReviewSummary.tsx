@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import type { ProductReviews } from "@api/queries/reviews";
 import { EmptyState } from "@components/feedback/EmptyState";
 import { Skeleton, SkeletonBlock, SkeletonRows } from "@components/feedback/Skeleton";
 import { Card } from "@components/layout/Card";
@@ -10,7 +11,6 @@ import { radii, spacing } from "@constants/theme";
 import { useMemberAction } from "@hooks/useMemberAction";
 
 import { RatingHistogram } from "./RatingHistogram";
-import type { ProductReviews } from "./useProductReviews";
 
 type ReviewSummaryProps = { gtin: string; productReviews: ProductReviews };
 

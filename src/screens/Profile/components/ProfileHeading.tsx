@@ -48,11 +48,9 @@ export function ProfileHeading({ profile, isNamePending }: ProfileHeadingProps) 
         color="muted"
         onPress={() => setIsEditing(true)}
       />
-      <DisplayNameSheet
-        isOpen={isEditing}
-        displayName={displayName}
-        onClose={() => setIsEditing(false)}
-      />
+      {isEditing && (
+        <DisplayNameSheet displayName={displayName} onClose={() => setIsEditing(false)} />
+      )}
     </View>
   );
 }

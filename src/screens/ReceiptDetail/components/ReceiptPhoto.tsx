@@ -17,6 +17,7 @@ import { radii } from "@constants/theme";
 import { useTheme } from "@contexts/ThemeContext";
 import { useDevice } from "@device/DeviceContext";
 import { useApiClient } from "@hooks/useApiClient";
+import { usePhotoWrite } from "@hooks/usePhotoWrite";
 import { useWriteQueue } from "@hooks/useWriteQueue";
 
 const DEFAULT_ASPECT_RATIO = 3 / 4;
@@ -25,6 +26,7 @@ export function ReceiptPhoto({ receipt }: { receipt: Receipt }) {
   const api = useApiClient();
   const { fileStorage } = useDevice();
   const { enqueue } = useWriteQueue();
+  const enqueueWithPhoto = usePhotoWrite();
   const showToast = useToast();
   const [openSheet, setOpenSheet] = useState<"source" | "photo" | "removal" | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -36,13 +38,9 @@ export function ReceiptPhoto({ receipt }: { receipt: Receipt }) {
   }
 
   async function attachPhoto(uri: string) {
-    const photoFileName = await fileStorage.saveFile(uri).catch(() => null);
-    if (photoFileName === null) {
-      showToast({ kind: "error", message: "Couldn’t save the photo. Free up some space." });
-    } else if (await enqueue(attachReceiptPhoto, { receipt, photoFileName })) {
+    const buildPayload = (photoFileName: string) => ({ receipt, photoFileName });
+    if (await enqueueWithPhoto(attachReceiptPhoto, uri, buildPayload)) {
       showToast({ message: "Photo attached" });
-    } else {
-      await fileStorage.deleteFile(photoFileName);
     }
   }
 

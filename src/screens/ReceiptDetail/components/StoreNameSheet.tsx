@@ -1,21 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 
 import { Button } from "@components/buttons/Button";
 import { FormTextField } from "@components/forms/FormTextField";
-import { ConfirmSheet } from "@components/sheets/ConfirmSheet";
-import { Sheet } from "@components/sheets/Sheet";
-import { MAX_STORE_NAME_LENGTH } from "@utils/storeNames";
+import { FormSheet } from "@components/sheets/FormSheet";
+import { storeNameSchema } from "@utils/storeNameSchema";
 
-const formSchema = z.object({
-  storeName: z
-    .string()
-    .trim()
-    .regex(/[\p{L}\p{N}]/u, "Enter the store’s name.")
-    .max(MAX_STORE_NAME_LENGTH, `Use up to ${MAX_STORE_NAME_LENGTH} characters.`),
-});
+const formSchema = z.object({ storeName: storeNameSchema });
 
 type StoreNameSheetProps = {
   storeName: string | null;
@@ -25,7 +17,6 @@ type StoreNameSheetProps = {
 };
 
 export function StoreNameSheet({ storeName, onSave, onClose }: StoreNameSheetProps) {
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const {
     control,
     handleSubmit,
@@ -36,33 +27,17 @@ export function StoreNameSheet({ storeName, onSave, onClose }: StoreNameSheetPro
   });
 
   return (
-    <>
-      <Sheet
-        isOpen={!isConfirmingDiscard}
-        title="Store"
-        onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
-      >
-        <FormTextField
-          control={control}
-          name="storeName"
-          label="Store name"
-          hint="Your next receipts from this till get the same name."
-          autoCapitalize="words"
-          returnKeyType="done"
-          onSubmitEditing={() => void submitForm()}
-        />
-        <Button label="Save name" onPress={submitForm} />
-      </Sheet>
-      <ConfirmSheet
-        isOpen={isConfirmingDiscard}
-        isDestructive
-        title="Discard changes?"
-        message="The store’s name hasn’t been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={onClose}
-        onClose={() => setIsConfirmingDiscard(false)}
+    <FormSheet title="Store" isDirty={isDirty} onClose={onClose}>
+      <FormTextField
+        control={control}
+        name="storeName"
+        label="Store name"
+        hint="Your next receipts from this till get the same name."
+        autoCapitalize="words"
+        returnKeyType="done"
+        onSubmitEditing={() => void submitForm()}
       />
-    </>
+      <Button label="Save name" onPress={submitForm} />
+    </FormSheet>
   );
 }

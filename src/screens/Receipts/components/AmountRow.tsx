@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { Touchable, type TouchableProps } from "@components/buttons/Touchable";
 import { PendingBadge } from "@components/feedback/Badge";
+import { cardGroupStyles } from "@components/layout/CardGroup";
 import { AppText } from "@components/typography/AppText";
-import { spacing } from "@constants/theme";
 import { useLayoutSize } from "@hooks/useLayoutSize";
 
 type AmountRowProps = Omit<TouchableProps, "label" | "children" | "style"> & {
@@ -31,7 +31,7 @@ export function AmountRow({
     <Touchable
       {...touchableProps}
       label={[title, subtitle, amount, isPending && "Pending"].filter(Boolean).join(", ")}
-      style={[styles.row, isLargeText && styles.stackedRow]}
+      style={[cardGroupStyles.row, isLargeText && styles.stackedRow]}
     >
       {!isLargeText && !isNarrow && leading}
       <View style={!isLargeText && styles.texts}>
@@ -51,13 +51,6 @@ export function AmountRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
-  },
   stackedRow: { flexDirection: "column", alignItems: "stretch", gap: 0 },
   texts: { flex: 1 },
   figures: { alignItems: "flex-end" },

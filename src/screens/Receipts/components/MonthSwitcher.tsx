@@ -10,8 +10,8 @@ import { OptionSheet } from "@components/sheets/OptionSheet";
 import { AppText } from "@components/typography/AppText";
 import { sizes, spacing } from "@constants/theme";
 import { useMoney } from "@hooks/useMoney";
+import { useCurrentMonth } from "@hooks/useToday";
 import { formatMonth } from "@utils/dates";
-import { getCurrentMonth } from "@utils/receipts";
 import { formatCount, joinDetails } from "@utils/text";
 
 type MonthSwitcherProps = { month: string; onChange: (month: string) => void };
@@ -23,9 +23,10 @@ function shiftMonth(month: string, monthCount: number): string {
 export function MonthSwitcher({ month, onChange }: MonthSwitcherProps) {
   const { formatMoney } = useMoney();
   const { query, months } = useSpendingMonths();
+  const currentMonth = useCurrentMonth();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const totals = new Map(query.data?.items.map((total) => [total.month, total]));
-  const selectableMonths = [...new Set([getCurrentMonth(), month, ...months])].sort().reverse();
+  const selectableMonths = [...new Set([currentMonth, month, ...months])].sort().reverse();
 
   function describeMonth(value: string) {
     const total = totals.get(value);

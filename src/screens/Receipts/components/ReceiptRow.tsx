@@ -11,6 +11,7 @@ import { AppText } from "@components/typography/AppText";
 import { spacing } from "@constants/theme";
 import { createThemedStyles } from "@contexts/ThemeContext";
 import { useMoney } from "@hooks/useMoney";
+import { useToday } from "@hooks/useToday";
 import { formatRelativeDate, formatTime } from "@utils/dates";
 import { getOperationLabel, getSignedTotal, getStoreLabel } from "@utils/receipts";
 import { formatCount, joinDetails } from "@utils/text";
@@ -27,8 +28,11 @@ const avatarsByState = {
   fetchFailed: { icon: "refresh", tone: "accent" },
 } as const;
 
-function describeReceipt({ purchasedAt, opType, state, itemCount }: ListedReceipt): string {
-  const day = formatRelativeDate(purchasedAt);
+function describeReceipt(
+  { purchasedAt, opType, state, itemCount }: ListedReceipt,
+  today: string,
+): string {
+  const day = formatRelativeDate(purchasedAt, today);
   if (state === "fetching") return joinDetails(day, "Fetching items");
   if (state === "fetchFailed") return joinDetails(day, "Items didn’t load");
   const itemLabel = itemCount === 0 ? "No items" : formatCount(itemCount, "item");
@@ -42,6 +46,7 @@ export function ReceiptRow({ receipt }: { receipt: ListedReceipt }) {
   const { formatMoney } = useMoney();
   const deleteWithUndo = useDeleteReceipt();
   const [isSwiped, setIsSwiped] = useState(false);
+  const today = useToday();
   const title = getStoreLabel(receipt.storeName);
   const isPurchase = getOperationLabel(receipt.opType) === undefined;
 
@@ -73,7 +78,7 @@ export function ReceiptRow({ receipt }: { receipt: ListedReceipt }) {
         <AmountRow
           isTitleBold
           title={title}
-          subtitle={describeReceipt(receipt)}
+          subtitle={describeReceipt(receipt, today)}
           amount={formatMoney(getSignedTotal(receipt))}
           isPending={receipt.isPending}
           leading={

@@ -1,5 +1,5 @@
 import { useProduct } from "@api/queries/products";
-import { useOwnReviews, useReviewsOfProduct } from "@api/queries/reviews";
+import { useOwnReviews, useProductReviews } from "@api/queries/reviews";
 
 /**
  * Finds the product and the member's existing review of it. Without a connection, either may be
@@ -7,7 +7,7 @@ import { useOwnReviews, useReviewsOfProduct } from "@api/queries/reviews";
  */
 export function useEditedReview(gtin: string) {
   const productQuery = useProduct(gtin);
-  const { query: reviewsQuery, summary, ownReview } = useReviewsOfProduct(gtin);
+  const { query: reviewsQuery, summary, ownReview } = useProductReviews(gtin);
   const hasFailed = productQuery.isLoadingError || reviewsQuery.isLoadingError;
   const ownReviews = useOwnReviews({ isEnabled: hasFailed });
   const listedItem = ownReviews.items.find(({ product }) => product.id === gtin);

@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactElement } from "react";
 import { FlatList, Keyboard } from "react-native";
 
 import type { useProductSearch } from "@api/queries/search";
-import { NextPageFooter } from "@components/queries/NextPageFooter";
+import { loadNextPage, NextPageFooter } from "@components/queries/NextPageFooter";
 import { ErrorState } from "@components/feedback/ErrorState";
 import { Skeleton, SkeletonRows } from "@components/feedback/Skeleton";
 import { CardGroupItem } from "@components/layout/CardGroup";
@@ -19,7 +19,7 @@ type SearchResultsProps = {
 };
 
 export function SearchResults({ search, emptyState }: SearchResultsProps) {
-  const { query, loadMore } = search;
+  const { query } = search;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const listRef = useRef<FlatList>(null);
@@ -68,7 +68,7 @@ export function SearchResults({ search, emptyState }: SearchResultsProps) {
       )}
       ListEmptyComponent={renderEmptyContent()}
       ListFooterComponent={<NextPageFooter query={query} />}
-      onEndReached={loadMore}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -5,7 +5,7 @@ import { ApiError, getErrorMessage } from "@api/errors";
 import type { Schemas } from "@api/types";
 import { Button } from "@components/buttons/Button";
 import { useToast } from "@components/feedback/ToastProvider";
-import { ScreenFrame } from "@components/layout/ScreenFrame";
+import { ScreenBody } from "@components/layout/ScreenFrame";
 import { AppText } from "@components/typography/AppText";
 import { useApiClient } from "@hooks/useApiClient";
 
@@ -62,9 +62,7 @@ export function CodeStep({ email, onVerified, onChangeEmail }: CodeStepProps) {
   }
 
   return (
-    <ScreenFrame
-      title="Sign in"
-      backButton="close"
+    <ScreenBody
       isScrollable
       bottomBar={
         <Button label="Continue" isLoading={verification.isPending} onPress={submitCode} />
@@ -88,6 +86,6 @@ export function CodeStep({ email, onVerified, onChangeEmail }: CodeStepProps) {
         />
       )}
       <Button label="Use another email" variant="text" size="small" onPress={onChangeEmail} />
-    </ScreenFrame>
+    </ScreenBody>
   );
 }

@@ -5,7 +5,7 @@ import { z } from "zod";
 import { getErrorMessage } from "@api/errors";
 import { Button } from "@components/buttons/Button";
 import { FormTextField } from "@components/forms/FormTextField";
-import { ScreenFrame } from "@components/layout/ScreenFrame";
+import { ScreenBody } from "@components/layout/ScreenFrame";
 import { useApiClient } from "@hooks/useApiClient";
 
 import { StepIntro } from "./StepIntro";
@@ -39,9 +39,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
   });
 
   return (
-    <ScreenFrame
-      title="Sign in"
-      backButton="close"
+    <ScreenBody
       isScrollable
       bottomBar={<Button label="Send code" isLoading={isSubmitting} onPress={requestCode} />}
     >
@@ -62,6 +60,6 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
         submitBehavior="submit"
         onSubmitEditing={isSubmitting ? undefined : () => requestCode()}
       />
-    </ScreenFrame>
+    </ScreenBody>
   );
 }

@@ -2,7 +2,7 @@ import { getErrorMessage } from "@api/errors";
 import type { Schemas } from "@api/types";
 import { Button } from "@components/buttons/Button";
 import { FormTextField } from "@components/forms/FormTextField";
-import { ScreenFrame } from "@components/layout/ScreenFrame";
+import { ScreenBody } from "@components/layout/ScreenFrame";
 import { useServices } from "@contexts/ServicesContext";
 import { useDisplayNameForm } from "@hooks/useDisplayNameForm";
 import { useRegion } from "@hooks/useRegion";
@@ -33,9 +33,7 @@ export function NameStep({ verification, onSaved }: NameStepProps) {
   });
 
   return (
-    <ScreenFrame
-      title="Sign in"
-      backButton="close"
+    <ScreenBody
       isScrollable
       bottomBar={<Button label="Finish" isLoading={isSubmitting} onPress={saveName} />}
     >
@@ -47,6 +45,6 @@ export function NameStep({ verification, onSaved }: NameStepProps) {
         autoFocus
         onSubmitEditing={isSubmitting ? undefined : () => saveName()}
       />
-    </ScreenFrame>
+    </ScreenBody>
   );
 }

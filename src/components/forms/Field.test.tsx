@@ -1,0 +1,14 @@
+import { render, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
+
+import { Field } from "./Field";
+
+it("announces an error to the screen reader when it appears", () => {
+  render(<Field label="Price" />);
+
+  screen.rerender(<Field label="Price" error="Enter the price." />);
+
+  expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([
+    ["Enter the price."],
+  ]);
+});
