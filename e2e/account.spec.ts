@@ -92,7 +92,7 @@ test("deleting the account signs out and ends its token", async ({ app, page, se
   await app.launch({ route, token: member.token });
 
   await page.getByRole("button", { name: "Delete account" }).click();
-  await page.getByRole("dialog").getByRole("button", { name: "Delete account" }).click();
+  await page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
 
   await expect(page.getByText("Your account has been deleted")).toBeVisible();
   await expect(page.getByRole("button", { name: "Sign in" })).toBeVisible();

@@ -128,7 +128,7 @@ export function createSampleReceipts(): Receipt[] {
     }),
     createReceipt(SAMPLE_RECEIPT_IDS.fetchFailed, {
       purchasedAt: getTimeThisMonth(4, "10:15"),
-      totalMinor: 221040,
+      totalMinor: 21040,
       state: "fetchFailed",
       fetchFailure: "unreachable",
     }),
@@ -142,7 +142,7 @@ export function createSampleReceipts(): Receipt[] {
     createReceipt(SAMPLE_RECEIPT_IDS.parsed, {
       storeName: "Fairday",
       purchasedAt: `${format(subMonths(new Date(), 1), "yyyy-MM")}-01T18:20:00`,
-      totalMinor: 466000,
+      totalMinor: 248600,
     }),
   ];
 }
@@ -153,31 +153,31 @@ export function createSampleSpending(): Schemas["Spending"][] {
   return [
     {
       month: format(new Date(), "yyyy-MM"),
-      totalMinor: 428690,
+      totalMinor: 228690,
       refundMinor: 34900,
-      netMinor: 393790,
+      netMinor: 193790,
       receiptCount: 4,
       categories: [
-        { category: "uncategorised", amountMinor: 252916, sharePercent: 59 },
-        { category: "meat_fish", amountMinor: 119035, sharePercent: 28 },
-        { category: "dairy_eggs", amountMinor: 27890, sharePercent: 6 },
-        { category: "fruit_vegetables", amountMinor: 15949, sharePercent: 4 },
-        { category: "household", amountMinor: 12900, sharePercent: 3 },
+        { category: "meat_fish", amountMinor: 119035, sharePercent: 52 },
+        { category: "uncategorised", amountMinor: 52916, sharePercent: 23 },
+        { category: "dairy_eggs", amountMinor: 27890, sharePercent: 12 },
+        { category: "fruit_vegetables", amountMinor: 15949, sharePercent: 7 },
+        { category: "household", amountMinor: 12900, sharePercent: 6 },
       ],
       comparison: {
         throughDate: formatIsoDate(previousMonthDay),
         isWholeMonth: false,
-        totalMinor: 466000,
+        totalMinor: 248600,
         changePercent: -8,
       },
     },
     {
       month: format(previousMonthDay, "yyyy-MM"),
-      totalMinor: 466000,
+      totalMinor: 248600,
       refundMinor: 0,
-      netMinor: 466000,
+      netMinor: 248600,
       receiptCount: 1,
-      categories: [{ category: "uncategorised", amountMinor: 466000, sharePercent: 100 }],
+      categories: [{ category: "uncategorised", amountMinor: 248600, sharePercent: 100 }],
       comparison: null,
     },
   ];

@@ -8,9 +8,9 @@ import { ProfileScreen } from "@screens/Profile/ProfileScreen";
 import { ReceiptsScreen } from "@screens/Receipts/ReceiptsScreen";
 import { ScanScreen } from "@screens/Scan/ScanScreen";
 import { SearchScreen } from "@screens/Search/SearchScreen";
-import { WalletSync } from "@screens/Wallet/components/WalletSync";
 import { WalletScreen } from "@screens/Wallet/WalletScreen";
 
+import { OfflinePreloader } from "./OfflinePreloader";
 import type { TabParamList } from "./routes";
 import { TabBar } from "./TabBar";
 import { DarkTabBarContext } from "./useDarkTabBar";
@@ -25,7 +25,7 @@ export function TabNavigator() {
   return (
     <DarkTabBarContext value={setIsTabBarDark}>
       <OfflineScanResolver />
-      <WalletSync />
+      <OfflinePreloader />
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
         tabBar={(props) => (

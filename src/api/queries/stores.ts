@@ -1,18 +1,21 @@
-import { useQuery } from "@tanstack/react-query";
+import { skipToken, useQuery } from "@tanstack/react-query";
 
 import { queryKeys } from "@api/queryKeys";
 import { useApiClient } from "@hooks/useApiClient";
 
 const storeKeys = {
-  list: (regionId: string) => [...queryKeys.stores, regionId] as const,
+  list: (regionId: string | undefined) => [...queryKeys.stores, regionId] as const,
 };
 
-export function useStores(regionId: string) {
+/** Fetches nothing while `regionId` is undefined. */
+export function useStores(regionId: string | undefined) {
   const api = useApiClient();
   return useQuery({
     queryKey: storeKeys.list(regionId),
-    queryFn: ({ signal }) =>
-      api.get("/stores", { params: { query: { region: regionId } }, signal }),
+    queryFn:
+      regionId === undefined
+        ? skipToken
+        : ({ signal }) => api.get("/stores", { params: { query: { region: regionId } }, signal }),
     select: (response) => response.items,
   });
 }

@@ -6,6 +6,9 @@ import { createThemedStyles } from "@contexts/ThemeContext";
 
 import { Touchable } from "./Touchable";
 
+/** Three labels share one line on the smallest phone. */
+const LABEL_MAX_FONT_SCALE = 1.3;
+
 type SegmentedControlProps<Value extends string> = {
   /** The accessible name of the group. */
   label: string;
@@ -39,6 +42,8 @@ export function SegmentedControl<Value extends string>({
                 variant="small"
                 weight="semibold"
                 align="center"
+                numberOfLines={1}
+                maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
                 color={isSelected ? "onPrimary" : "muted"}
               >
                 {option.label}

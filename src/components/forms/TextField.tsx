@@ -2,6 +2,7 @@ import { useState, type ReactNode, type Ref } from "react";
 import {
   StyleSheet,
   TextInput,
+  useWindowDimensions,
   View,
   type StyleProp,
   type TextInputProps,
@@ -15,6 +16,9 @@ import { sizes, spacing, typography } from "@constants/theme";
 import { useTheme } from "@contexts/ThemeContext";
 
 import { Field, useFieldStyles, type FieldProps } from "./Field";
+
+const MIN_LINE_COUNT = 5;
+const MAX_MULTILINE_HEIGHT = 240;
 
 export type TextFieldProps = FieldProps &
   Omit<TextInputProps, "style"> & {
@@ -44,6 +48,11 @@ export function TextField({
   const fieldStyles = useFieldStyles();
   const sheetKeyboard = useSheetKeyboard();
   const [isFocused, setIsFocused] = useState(false);
+  const lineHeight = typography.body.lineHeight * useWindowDimensions().fontScale;
+  const multilineHeights = {
+    minHeight: Math.min(MIN_LINE_COUNT * lineHeight, MAX_MULTILINE_HEIGHT),
+    maxHeight: MAX_MULTILINE_HEIGHT,
+  };
   const characterCount = Array.from(inputProps.value ?? "").length;
 
   return (
@@ -75,7 +84,9 @@ export function TextField({
           }}
           style={[
             styles.input,
-            inputProps.multiline ? styles.multilineInput : styles.singleLineInput,
+            inputProps.multiline
+              ? [styles.multilineInput, multilineHeights]
+              : styles.singleLineInput,
             { color: colors.text },
             inputStyle,
           ]}
@@ -110,8 +121,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   multilineInput: {
-    minHeight: 120,
-    maxHeight: 220,
     paddingVertical: 0,
     lineHeight: typography.body.lineHeight,
     textAlignVertical: "top",

@@ -3,6 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@components/typography/AppText";
 import type { Category } from "@constants/categories";
 import { spacing } from "@constants/theme";
+import { useLayoutSize } from "@hooks/useLayoutSize";
+import { attachUnits } from "@utils/text";
 
 import { ProductImage } from "./ProductImage";
 
@@ -22,12 +24,13 @@ export function ProductHeading({
   category,
   imageSize,
 }: ProductHeadingProps) {
+  const { isLargeText } = useLayoutSize();
   return (
     <View style={styles.row}>
-      <ProductImage url={imageUrl} category={category} size={imageSize} />
+      {!isLargeText && <ProductImage url={imageUrl} category={category} size={imageSize} />}
       <View style={styles.texts}>
         <AppText weight="semibold" numberOfLines={3}>
-          {title}
+          {attachUnits(title)}
         </AppText>
         {subtitle ? (
           <AppText variant="small" color="muted">

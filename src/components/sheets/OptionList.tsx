@@ -41,7 +41,7 @@ export function OptionList<Value extends string>({
             icon={option.icon}
             leading={option.leading}
             isDestructive={option.isDestructive}
-            hasChevron={!isChoice && !option.isDestructive}
+            hasChevron={false}
             trailing={option.value === selectedValue && <Icon name="check" color="primary" />}
             onPress={() => onSelect(option.value)}
             style={styles.row}

@@ -11,23 +11,18 @@ const MAX_SUGGESTION_COUNT = 3;
 type StoreSuggestionsProps = { typedName: string; onSelect: (storeName: string) => void };
 
 /** Completes a store's name. Cards, coupons and prices are linked by that name alone. */
-export function StoreSuggestions(props: StoreSuggestionsProps) {
+export function StoreSuggestions({ typedName, onSelect }: StoreSuggestionsProps) {
   const { regionId } = useRegion();
-  if (regionId === undefined || props.typedName.trim() === "") return null;
-  return <RegionSuggestions {...props} regionId={regionId} />;
-}
-
-function RegionSuggestions(props: StoreSuggestionsProps & { regionId: string }) {
-  const typedKey = getStoreNameKey(props.typedName);
-  const stores = useStores(props.regionId).data ?? [];
+  const stores = useStores(regionId).data ?? [];
+  const typedKey = getStoreNameKey(typedName);
   const matchingStores = stores.filter(({ name }) => getStoreNameKey(name).includes(typedKey));
   const isComplete = matchingStores.some(({ name }) => getStoreNameKey(name) === typedKey);
-  if (isComplete || matchingStores.length === 0) return null;
+  if (typedKey === "" || isComplete || matchingStores.length === 0) return null;
 
   return (
     <View role="group" aria-label="Suggested stores" style={styles.row}>
       {matchingStores.slice(0, MAX_SUGGESTION_COUNT).map(({ id, name }) => (
-        <Chip key={id} label={name} icon="store-outline" onPress={() => props.onSelect(name)} />
+        <Chip key={id} label={name} icon="store-outline" onPress={() => onSelect(name)} />
       ))}
     </View>
   );

@@ -59,7 +59,7 @@ export function AddProductScreen({ navigation, route }: RootScreenProps<"AddProd
         control={control}
         name="name"
         label="Name"
-        placeholder="Kefir 1%, 900 ml"
+        placeholder="e.g. Kefir 1%, 900 ml"
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus("brand")}

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useModerationQueueCount } from "@api/queries/moderation";
+import { Button } from "@components/buttons/Button";
 import { SegmentedControl } from "@components/buttons/SegmentedControl";
 import { EmptyState } from "@components/feedback/EmptyState";
 import { ScreenFrame } from "@components/layout/ScreenFrame";
@@ -38,7 +39,18 @@ export function ModerationScreen({ navigation }: RootScreenProps<"Moderation">) 
   }
 
   return (
-    <ScreenFrame title="Moderation">
+    <ScreenFrame
+      title="Moderation"
+      bottomBar={
+        segment === "offers" && (
+          <Button
+            label="New offer"
+            icon="plus"
+            onPress={() => navigation.navigate("OfferEditor")}
+          />
+        )
+      }
+    >
       <View style={styles.segments}>
         <SegmentedControl<Segment>
           label="Moderation sections"

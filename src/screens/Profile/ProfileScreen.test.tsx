@@ -155,7 +155,7 @@ describe("deleting the account", () => {
   async function confirmDeletion() {
     await pressButton("Delete account");
     await screen.findByText("Delete your account?");
-    await pressButton("Delete account");
+    await pressButton("Delete");
   }
 
   it("clears its cache and its queue", async () => {

@@ -124,7 +124,7 @@ it("never reports a failure as no results, and searches again on reconnect", asy
   const app = await renderSearch();
   await app.setOffline(true);
   await enterText("kefir");
-  await screen.findByRole("button", { name: "Retry" });
+  await screen.findByRole("button", { name: "Open History" });
   expect(screen.queryByText("No products found")).toBeNull();
 
   await app.setOffline(false);

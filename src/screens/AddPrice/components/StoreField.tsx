@@ -1,6 +1,5 @@
 import { useState } from "react";
 
-import { useStores } from "@api/queries/stores";
 import { SelectField } from "@components/forms/SelectField";
 import { Sheet } from "@components/sheets/Sheet";
 
@@ -16,8 +15,6 @@ type StoreFieldProps = {
 
 export function StoreField({ regionId, regionName, value, error, onChange }: StoreFieldProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  // Loads the list while the member types the price.
-  useStores(regionId);
 
   function selectStore(storeName: string) {
     setIsSheetOpen(false);

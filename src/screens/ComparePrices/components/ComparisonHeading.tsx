@@ -37,7 +37,7 @@ export function ComparisonHeading({ gtin, comparison }: ComparisonHeadingProps) 
               ? "Your price is being checked"
               : `${flaggedCount} of your prices are being checked`
           }
-          message="Prices appear once they’re approved."
+          message="A moderator checks unusual or reported prices first. Mistyped? Add the price again to replace it."
         />
       )}
     </>

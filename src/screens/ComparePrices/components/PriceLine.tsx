@@ -35,7 +35,7 @@ export function PriceLine({
       {!isLargeText && !isNarrow && <Avatar name={storeName} tone={tone} size={AVATAR_SIZE} />}
       <View style={styles.fill}>
         <View style={!isLargeText && styles.titleRow}>
-          <AppText weight="semibold" numberOfLines={3} style={!isLargeText && styles.fill}>
+          <AppText weight="semibold" numberOfLines={2} style={!isLargeText && styles.fill}>
             {storeName}
           </AppText>
           <AppText variant="heading">{amount}</AppText>

@@ -84,7 +84,7 @@ export function OfferForm({ offer }: { offer?: Offer }) {
         control={control}
         name="title"
         label="Offer"
-        placeholder="15% off fruit and vegetables"
+        placeholder="e.g. 15% off fruit and vegetables"
         multiline
         characterLimit={MAX_TITLE_LENGTH}
         inputStyle={{ minHeight: sizes.control }}

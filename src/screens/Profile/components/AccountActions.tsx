@@ -67,7 +67,7 @@ export function AccountActions() {
         isDestructive
         title="Delete your account?"
         message="Your cards, receipts, saved coupons and unsent changes will be erased. Your reviews and prices stay, without your name. This can't be undone."
-        confirmLabel="Delete account"
+        confirmLabel="Delete"
         onConfirm={deletion.mutate}
         onClose={closeSheet}
       />

@@ -10,6 +10,7 @@ import { Icon } from "@components/media/Icon";
 import { AppText } from "@components/typography/AppText";
 import { spacing } from "@constants/theme";
 import { createThemedStyles } from "@contexts/ThemeContext";
+import { useIsOnline } from "@hooks/useIsOnline";
 import { useMoney } from "@hooks/useMoney";
 import { useToday } from "@hooks/useToday";
 import { formatRelativeDate, formatTime } from "@utils/dates";
@@ -31,9 +32,11 @@ const avatarsByState = {
 function describeReceipt(
   { purchasedAt, opType, state, itemCount }: ListedReceipt,
   today: string,
+  isOnline: boolean,
 ): string {
   const day = formatRelativeDate(purchasedAt, today);
-  if (state === "fetching") return joinDetails(day, "Fetching items");
+  if (state === "fetching")
+    return joinDetails(day, isOnline ? "Fetching items" : "Items will load online");
   if (state === "fetchFailed") return joinDetails(day, "Items didn’t load");
   const itemLabel = itemCount === 0 ? "No items" : formatCount(itemCount, "item");
   return joinDetails(`${day}, ${formatTime(purchasedAt)}`, getOperationLabel(opType) ?? itemLabel);
@@ -47,6 +50,7 @@ export function ReceiptRow({ receipt }: { receipt: ListedReceipt }) {
   const deleteWithUndo = useDeleteReceipt();
   const [isSwiped, setIsSwiped] = useState(false);
   const today = useToday();
+  const isOnline = useIsOnline();
   const title = getStoreLabel(receipt.storeName);
   const isPurchase = getOperationLabel(receipt.opType) === undefined;
 
@@ -78,7 +82,7 @@ export function ReceiptRow({ receipt }: { receipt: ListedReceipt }) {
         <AmountRow
           isTitleBold
           title={title}
-          subtitle={describeReceipt(receipt, today)}
+          subtitle={describeReceipt(receipt, today, isOnline)}
           amount={formatMoney(getSignedTotal(receipt))}
           isPending={receipt.isPending}
           leading={

@@ -4,7 +4,7 @@ import { FlatList, Keyboard } from "react-native";
 
 import type { useProductSearch } from "@api/queries/search";
 import { loadNextPage, NextPageFooter } from "@components/queries/NextPageFooter";
-import { ErrorState } from "@components/feedback/ErrorState";
+import { EmptyState } from "@components/feedback/EmptyState";
 import { Skeleton, SkeletonRows } from "@components/feedback/Skeleton";
 import { CardGroupItem } from "@components/layout/CardGroup";
 import { screenStyles } from "@components/layout/ScreenFrame";
@@ -39,11 +39,12 @@ export function SearchResults({ search, emptyState }: SearchResultsProps) {
   function renderEmptyContent() {
     if (query.isLoadingError && !isOnline) {
       return (
-        <ErrorState
+        <EmptyState
+          tone="accent"
           icon="cloud-off-outline"
           title="Search needs a connection"
           message="Products you’ve already viewed are still in History."
-          onRetry={query.refetch}
+          action={{ label: "Open History", onPress: () => navigation.navigate("History") }}
         />
       );
     }
