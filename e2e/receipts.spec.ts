@@ -65,7 +65,7 @@ test("acceptance 6: an unreachable lookup keeps the total and offers Retry", asy
   await getButton(page, "Fetch items").click();
 
   await expect(getButton(page, "Retry")).toBeVisible();
-  await expect(page.getByText("The receipt service can’t be reached.")).toBeVisible();
+  await expect(page.getByText("The receipt service can't be reached.")).toBeVisible();
   await expect(page.getByText("1,234.50 ₽")).toBeVisible();
   expect((await api.GET("/receipts", MONTH_QUERY)).data?.items).toMatchObject([
     { state: "fetchFailed", totalMinor: 123450 },

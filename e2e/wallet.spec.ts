@@ -66,7 +66,7 @@ test("acceptance 10: a bad check digit is refused, and a valid card shows as a b
   await getButton(page, "Add card").click();
   await page.getByRole("radio", { name: "EAN13" }).click();
   await submitCard(page, "Greenmart", "1234567890123");
-  await expect(page.getByText("The check digit doesn’t match.")).toBeVisible();
+  await expect(page.getByText("The check digit doesn't match.")).toBeVisible();
 
   await submitCard(page, "Greenmart", "1234567890128");
   await expectScannableCard(page, "1234567890128");

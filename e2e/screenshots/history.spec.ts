@@ -20,7 +20,7 @@ test("a history with every kind of row", async ({ app, page, captureScreen }) =>
   await page.getByRole("button", { name: "Back" }).click();
 
   await page.getByRole("button", { name: "History" }).click();
-  await expect(page.getByText("Loads when you’re back online")).toBeVisible();
+  await expect(page.getByText("Loads when you're back online")).toBeVisible();
   await captureScreen("history");
 
   await page.getByRole("button", { name: "Clear history" }).click();

@@ -114,6 +114,6 @@ test("the in-app browser", async ({ app, page, captureScreen }) => {
   await captureScreen("browser-loading");
 
   await app.setPhoneState({ webPageStatus: "failed" });
-  await expect(page.getByText("The page didn’t load")).toBeVisible();
+  await expect(page.getByText("The page didn't load")).toBeVisible();
   await captureScreen("browser-error");
 });

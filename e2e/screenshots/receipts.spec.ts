@@ -153,12 +153,12 @@ test("a receipt with a blacklisted product", async ({ app, page, captureScreen }
 
 test("entry by hand", async ({ app, page, captureScreen }) => {
   await app.launch({ account: "member", route: getDetailRoute(SAMPLE_RECEIPT_IDS.fetchFailed) });
-  await expect(page.getByText("Items didn’t load")).toBeVisible();
+  await expect(page.getByText("Items didn't load")).toBeVisible();
   await captureScreen("receipt-fetch-failed");
 
   await page.getByRole("button", { name: "Enter by hand" }).click();
   await page.getByRole("button", { name: "Save item" }).click();
-  await expect(page.getByText("Enter the item’s name.")).toBeVisible();
+  await expect(page.getByText("Enter the item's name.")).toBeVisible();
   await captureScreen("receipt-item-errors");
 
   await page.getByLabel("Name").fill("Milk");

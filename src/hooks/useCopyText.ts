@@ -9,7 +9,7 @@ export function useCopyText() {
   return function copyText(text: string, successMessage: string) {
     clipboard.copyText(text).then(
       () => showToast({ message: successMessage }),
-      () => showToast({ message: "Couldn’t copy. Try again.", kind: "error" }),
+      () => showToast({ message: "Couldn't copy. Try again.", kind: "error" }),
     );
   };
 }

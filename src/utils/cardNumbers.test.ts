@@ -25,9 +25,9 @@ describe("findCardNumberError", () => {
     ["CODE128", "A".repeat(41), "up to 40 characters long. This one has 41."],
     ["CODE128", "Карта", "only Latin letters"],
     ["CODE128", "12a\t", "only Latin letters"],
-    ["QR", " ", "Enter the card’s number."],
-    ["QR", "a\0", "can’t be saved"],
-    ["QR", "a\uD800", "can’t be saved"],
+    ["QR", " ", "Enter the card's number."],
+    ["QR", "a\0", "can't be saved"],
+    ["QR", "a\uD800", "can't be saved"],
   ] as const)("refuses the %s %j", (format, number, expectedReason) => {
     expect(findCardNumberError(number, format)).toContain(expectedReason);
   });

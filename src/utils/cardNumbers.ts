@@ -13,13 +13,13 @@ function findEan13Error(number: string): string | null {
   }
   return hasValidCheckDigit(number)
     ? null
-    : "The check digit doesn’t match. Compare the number with your card.";
+    : "The check digit doesn't match. Compare the number with your card.";
 }
 
 /** Returns why `format` cannot encode `number`, in the user's words, or null if it can. */
 export function findCardNumberError(number: string, format: CardFormat): string | null {
   const characterCount = Array.from(number).length;
-  if (number.trim() === "") return "Enter the card’s number.";
+  if (number.trim() === "") return "Enter the card's number.";
   if (characterCount > MAX_NUMBER_LENGTH) {
     return `A card number can be up to ${MAX_NUMBER_LENGTH} characters long. This one has ${characterCount}.`;
   }
@@ -28,7 +28,7 @@ export function findCardNumberError(number: string, format: CardFormat): string 
     return "CODE128 takes only Latin letters, digits and basic symbols. Choose QR.";
   }
   // A NUL or a lone surrogate, which only a scanned binary code holds, cannot be stored as text.
-  return /[\0\uD800-\uDFFF]/u.test(number) ? "This code holds data that can’t be saved." : null;
+  return /[\0\uD800-\uDFFF]/u.test(number) ? "This code holds data that can't be saved." : null;
 }
 
 /** Groups an EAN13 as it is printed: `2 900000 148215`. Other numbers stay as entered. */

@@ -43,7 +43,7 @@ export function CardView({ cardId, children }: CardViewProps) {
       ) : (
         <SignedOutState
           icon="credit-card-outline"
-          title="You’re signed out"
+          title="You're signed out"
           message="Sign in to show this card."
         />
       )}

@@ -26,7 +26,7 @@ export function DeleteCardSheet({ card, isOpen, onClose, onDeleted }: DeleteCard
       isOpen={isOpen}
       isDestructive
       title="Delete this card?"
-      message={`Your ${card.storeName} card will be removed from all your phones. This can’t be undone.`}
+      message={`Your ${card.storeName} card will be removed from all your phones. This can't be undone.`}
       confirmLabel="Delete"
       onConfirm={confirmDeletion}
       onClose={onClose}

@@ -29,7 +29,7 @@ export function usePhotoScan(symbologies: Symbology[], onScan: (codes: ScannedCo
     isScanningRef.current = true;
     await decodePickedPhoto().catch((error: unknown) => {
       crashReporter.reportError(error);
-      showToast({ kind: "error", message: "Couldn’t read this photo" });
+      showToast({ kind: "error", message: "Couldn't read this photo" });
     });
     isScanningRef.current = false;
   };

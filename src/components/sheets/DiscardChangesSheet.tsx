@@ -9,7 +9,7 @@ export function DiscardChangesSheet({ onDiscard, onClose }: DiscardChangesSheetP
       isOpen
       isDestructive
       title="Discard changes?"
-      message="What you entered hasn’t been saved."
+      message="What you entered hasn't been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       onConfirm={onDiscard}

@@ -22,7 +22,7 @@ test("shows the host and a spinner while the page loads", async () => {
 
 test("loads the page again after a failure", async () => {
   const { phone } = await renderScreen("failed");
-  await screen.findByText("The page didn’t load");
+  await screen.findByText("The page didn't load");
 
   await act(async () => phone.setState({ webPageStatus: "loaded" }));
   await pressButton("Retry");
@@ -41,6 +41,6 @@ test("closes", async () => {
 test.each(["ftp://example.com/prices", "not a link"])("does not load %j", async (url) => {
   await renderScreen("loaded", url);
 
-  expect(await screen.findByText("This link can’t be opened")).toBeOnTheScreen();
+  expect(await screen.findByText("This link can't be opened")).toBeOnTheScreen();
   expect(screen.queryByText(/Web page at/)).toBeNull();
 });

@@ -46,8 +46,8 @@ export function BrowserScreen({ navigation, route }: RootScreenProps<"Browser">)
         <EmptyState
           icon="link-variant-off"
           tone="accent"
-          title="This link can’t be opened"
-          message="It doesn’t lead to a web page."
+          title="This link can't be opened"
+          message="It doesn't lead to a web page."
           action={{ label: "Go back", onPress: navigation.goBack }}
         />
       </ScreenFrame>
@@ -77,8 +77,8 @@ export function BrowserScreen({ navigation, route }: RootScreenProps<"Browser">)
           <ScrollView contentContainerStyle={screenStyles.content}>
             <ErrorState
               icon="web-off"
-              title="The page didn’t load"
-              message="Check your connection. If it’s fine, the site may be down."
+              title="The page didn't load"
+              message="Check your connection. If it's fine, the site may be down."
               onRetry={reloadPage}
             />
           </ScrollView>

@@ -72,8 +72,8 @@ it("names both missing fields at once", async () => {
 
   await pressButton("Save card");
 
-  expect(await screen.findByText("Enter the store’s name.")).toBeOnTheScreen();
-  expect(screen.getByText("Enter the card’s number.")).toBeOnTheScreen();
+  expect(await screen.findByText("Enter the store's name.")).toBeOnTheScreen();
+  expect(screen.getByText("Enter the card's number.")).toBeOnTheScreen();
 });
 
 it("replaces the error with a preview when the format changes to fit the number", async () => {

@@ -151,7 +151,7 @@ describe("distances", () => {
       prepare: ({ phone }) => phone.setState({ locationPermission: "granted", coordinates: null }),
     });
 
-    expect(await screen.findByText("Couldn’t find your location")).toBeOnTheScreen();
+    expect(await screen.findByText("Couldn't find your location")).toBeOnTheScreen();
   });
 
   test("send no location to the server", async () => {

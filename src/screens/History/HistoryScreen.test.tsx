@@ -44,7 +44,7 @@ it("keeps an uncached offline scan and resolves it on reconnect", async () => {
   await app.setOffline(true);
   await viewProduct(app, SAMPLE_GTINS.milk, "Retry");
   await app.restart({ name: "History" });
-  expect(await screen.findByText("Loads when you’re back online")).toBeOnTheScreen();
+  expect(await screen.findByText("Loads when you're back online")).toBeOnTheScreen();
 
   await app.setOffline(false);
 

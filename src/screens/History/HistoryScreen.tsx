@@ -41,7 +41,7 @@ export function HistoryScreen({ navigation }: RootScreenProps<"History">) {
   function handleClear() {
     clearHistory().then(
       () => showToast({ message: "History cleared" }),
-      () => showToast({ kind: "error", message: "Couldn’t clear the history. Try again." }),
+      () => showToast({ kind: "error", message: "Couldn't clear the history. Try again." }),
     );
   }
 

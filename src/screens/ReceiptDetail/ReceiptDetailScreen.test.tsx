@@ -47,7 +47,7 @@ test("an empty store name is refused beside its field", async () => {
   await pressButton("Store not known yet, edit store");
   await pressButton("Save name");
 
-  expect(await screen.findByText("Enter the store’s name.")).toBeOnTheScreen();
+  expect(await screen.findByText("Enter the store's name.")).toBeOnTheScreen();
 });
 
 test("a linked item opens its product", async () => {

@@ -53,7 +53,7 @@ test("each invalid field shows its error", async () => {
   await fillField("Quantity", "0");
   await pressButton("Save item");
 
-  expect(await screen.findByText("Enter the item’s name.")).toBeOnTheScreen();
+  expect(await screen.findByText("Enter the item's name.")).toBeOnTheScreen();
   expect(screen.getByText("Enter a quantity such as 2 or 0.75.")).toBeOnTheScreen();
   expect(screen.getByText("Enter an amount such as 89.90.")).toBeOnTheScreen();
 });

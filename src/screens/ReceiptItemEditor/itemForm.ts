@@ -13,7 +13,7 @@ export const itemFormSchema = z.object({
   name: z
     .string()
     .trim()
-    .min(1, "Enter the item’s name.")
+    .min(1, "Enter the item's name.")
     .max(MAX_NAME_LENGTH, `Use up to ${MAX_NAME_LENGTH} characters.`),
   qty: z
     .string()

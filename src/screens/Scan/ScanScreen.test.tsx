@@ -166,7 +166,7 @@ describe("photos", () => {
     jest.spyOn(phone.device.photoDecoder, "decodePhoto").mockRejectedValue(new Error("Corrupt"));
     await pressButton("Photos");
 
-    expect(await screen.findByText("Couldn’t read this photo")).toBeOnTheScreen();
+    expect(await screen.findByText("Couldn't read this photo")).toBeOnTheScreen();
   });
 });
 

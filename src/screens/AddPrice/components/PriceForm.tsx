@@ -57,7 +57,7 @@ export function PriceForm({ gtin, regionId, regionName, storeName = "" }: PriceF
     });
     if (!isQueued) return;
     showToast({
-      message: isOnline ? "Price saved" : "Price saved. It will be sent once you’re online.",
+      message: isOnline ? "Price saved" : "Price saved. It will be sent once you're online.",
     });
     allowLeaving();
     navigation.goBack();
@@ -127,7 +127,7 @@ export function PriceForm({ gtin, regionId, regionName, storeName = "" }: PriceF
         )}
       />
       <AppText variant="caption" color="muted">
-        Your name isn’t shown with the price. A second price for the same store and day replaces
+        Your name is not shown with the price. A second price for the same store and day replaces
         your first.
       </AppText>
       {discardSheet}

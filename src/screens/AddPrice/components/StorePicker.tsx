@@ -72,7 +72,7 @@ export function StorePicker({ regionId, selectedName, onSelect }: StorePickerPro
       )}
       {query.isError && !query.data && (
         <>
-          <Hint text="The list of stores didn’t load. You can still type the store’s name." />
+          <Hint text="The list of stores didn't load. You can still type the store's name." />
           <Button
             variant="text"
             label="Retry"

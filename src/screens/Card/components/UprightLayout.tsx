@@ -50,7 +50,7 @@ export function UprightLayout(props: CardLayoutProps & { isBrightnessRaised: boo
           <AppText variant="small" weight="medium" color="white" style={styles.shrinkingText}>
             {isBrightnessRaised
               ? "Brightness raised for the scanner"
-              : "Turn up the brightness if it doesn’t scan"}
+              : "Turn up the brightness if it doesn't scan"}
           </AppText>
         </View>
         <View style={styles.bottomSpace}>

@@ -23,7 +23,7 @@ export function LocationNotice({ location }: { location: PhoneLocation }) {
       <Notice
         tone="neutral"
         icon="crosshairs-question"
-        title={location.isLocating ? "Finding your location…" : "Couldn’t find your location"}
+        title={location.isLocating ? "Finding your location…" : "Couldn't find your location"}
         message="Check that location is on, then tap to try again."
         onPress={location.locate}
       />

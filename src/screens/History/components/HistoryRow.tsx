@@ -13,11 +13,11 @@ export function HistoryRow({ gtin }: { gtin: string }) {
   if (product) return <ProductRow product={product} onPress={openProduct} />;
   if (product === null) return <NotFoundRow gtin={gtin} onPress={openProduct} />;
 
-  const onlineStatus = isError ? "Couldn’t load. Tap to try again." : "Loading…";
+  const onlineStatus = isError ? "Couldn't load. Tap to try again." : "Loading…";
   return (
     <GtinRow
       gtin={gtin}
-      status={isOnline ? onlineStatus : "Loads when you’re back online"}
+      status={isOnline ? onlineStatus : "Loads when you're back online"}
       onPress={openProduct}
     />
   );

@@ -16,7 +16,7 @@ export function OffersSegment() {
         <EmptyState
           icon="ticket-percent-outline"
           title="No offers yet"
-          message="An offer that you add appears in every shopper’s Wallet."
+          message="An offer that you add appears in every shopper's Wallet."
         />
       }
       getKey={({ id }) => id}

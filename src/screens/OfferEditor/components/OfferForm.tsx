@@ -108,7 +108,7 @@ export function OfferForm({ offer }: { offer?: Offer }) {
       <DateField
         label="Last day"
         hint={
-          validUntil < today ? "This day has passed, so shoppers don’t see the offer." : undefined
+          validUntil < today ? "This day has passed, so shoppers don't see the offer." : undefined
         }
         value={validUntil}
         minimumDate={new Date()}

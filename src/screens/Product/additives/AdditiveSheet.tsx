@@ -37,7 +37,7 @@ export function AdditiveSheet({ additive, onClose }: AdditiveSheetProps) {
       </View>
       {hazard !== null && <HazardScale hazard={hazard} />}
       <AppText>
-        {note ?? "This code isn’t in our additive table, so we can’t say whether it is safe."}
+        {note ?? "This code isn't in our additive table, so we can't say whether it is safe."}
       </AppText>
       {hazard !== null && (
         <AppText variant="caption" color="muted">

@@ -10,7 +10,7 @@ export function ShareButton({ product }: { product: Product }) {
   function shareProduct() {
     sharing
       .shareText(`${product.name} on Tillfinch\ntillfinch://product/${product.id}`)
-      .catch(() => showToast({ kind: "error", message: "Couldn’t open sharing. Try again." }));
+      .catch(() => showToast({ kind: "error", message: "Couldn't open sharing. Try again." }));
   }
 
   return (

@@ -14,13 +14,13 @@ const notices = {
     tone: "warning",
     icon: "cloud-upload-outline",
     title: "Waiting to be sent",
-    message: "It’s saved on this phone, and goes to a moderator once it can be sent.",
+    message: "It's saved on this phone, and goes to a moderator once it can be sent.",
   },
   failed: {
     tone: "danger",
     icon: "alert-circle-outline",
-    title: "Couldn’t be sent",
-    message: "It’s saved on this phone. Retry or discard it in Pending changes.",
+    title: "Couldn't be sent",
+    message: "It's saved on this phone. Retry or discard it in Pending changes.",
   },
   pending: {
     tone: "warning",
@@ -32,7 +32,7 @@ const notices = {
     tone: "accent",
     icon: "eye-off-outline",
     title: "Hidden by a moderator",
-    message: "Other shoppers can’t see this product.",
+    message: "Other shoppers can't see this product.",
   },
 } satisfies Record<string, ComponentProps<typeof Notice>>;
 

@@ -17,7 +17,7 @@ it("shows the code and offers to add the product", async () => {
 });
 
 it.each([
-  ["an in-store code", "2900000148215", /store’s own label/],
+  ["an in-store code", "2900000148215", /store's own label/],
   ["a wrong check digit", "4607001770016", /wrong check digit/],
 ])("does not offer to add %s", async (_description, gtin, reason) => {
   await renderProduct(gtin);
@@ -49,7 +49,7 @@ it("says so when the blacklist could not be checked", async () => {
       faults.add({ kind: "status", status: 500, route: "GET /products/{gtin}/status" }),
   });
 
-  expect(await screen.findByText("Couldn’t check the blacklist")).toBeOnTheScreen();
+  expect(await screen.findByText("Couldn't check the blacklist")).toBeOnTheScreen();
 });
 
 it("becomes the product when it is added to the catalogue", async () => {

@@ -13,9 +13,9 @@ import { BarcodeLabel } from "./BarcodeLabel";
 /** Returns why `gtin` cannot be added, or null if it can. */
 function findRefusalReason(gtin: string, isAwaitingReview: boolean): string | null {
   if (isAwaitingReview) return "Someone has already added this product, and it awaits review.";
-  if (!hasValidCheckDigit(gtin)) return "This code has a wrong check digit, so it can’t be added.";
+  if (!hasValidCheckDigit(gtin)) return "This code has a wrong check digit, so it can't be added.";
   if (isInStoreCode(gtin))
-    return "This is a store’s own label. It means something else in each store.";
+    return "This is a store's own label. It means something else in each store.";
   return null;
 }
 
@@ -32,7 +32,7 @@ export function UnknownProduct({ gtin }: { gtin: string }) {
         <Notice
           tone="warning"
           icon="alert-outline"
-          title="Couldn’t check the blacklist"
+          title="Couldn't check the blacklist"
           message="Tap to try again."
           onPress={statusQuery.refetch}
         />

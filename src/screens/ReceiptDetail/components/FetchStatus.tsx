@@ -12,12 +12,12 @@ import { spacing } from "@constants/theme";
 import { useIsOnline } from "@hooks/useIsOnline";
 
 const FAILURE_MESSAGES: Record<Schemas["FetchFailure"], string> = {
-  notConfigured: "Receipt lookup isn’t set up on this server.",
-  unreachable: "The receipt service can’t be reached.",
-  notReady: "The store hasn’t sent this receipt in yet. It can take a day.",
+  notConfigured: "Receipt lookup isn't set up on this server.",
+  unreachable: "The receipt service can't be reached.",
+  notReady: "The store hasn't sent this receipt in yet. It can take a day.",
   rateLimited: "The receipt service has reached its limit for now.",
   noDocument: "The receipt service has no items for this receipt.",
-  mismatch: "The receipt service sent a receipt that doesn’t match this one.",
+  mismatch: "The receipt service sent a receipt that doesn't match this one.",
   timeout: "The receipt service took too long.",
 };
 
@@ -41,7 +41,7 @@ export function FetchStatus({ receipt, onFetch, onAddItem }: FetchStatusProps) {
         icon="cloud-off-outline"
         tone="warning"
         title="Waiting for a connection"
-        message="The items will be fetched when you’re back online."
+        message="The items will be fetched when you're back online."
       />
     );
   }
@@ -57,7 +57,7 @@ export function FetchStatus({ receipt, onFetch, onAddItem }: FetchStatusProps) {
           isCompact
           icon="receipt-text-remove-outline"
           tone="accent"
-          title="Items didn’t load"
+          title="Items didn't load"
           message={`${FAILURE_MESSAGES[fetchFailure ?? "noDocument"]} The total is kept.`}
         />
         <Button label="Retry" icon="refresh" variant="secondary" onPress={onFetch} />

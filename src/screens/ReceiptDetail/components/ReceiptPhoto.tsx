@@ -88,7 +88,7 @@ function PrivatePhoto({ source }: { source: ImageSource }) {
     return (
       <ErrorState
         isCompact
-        title="Couldn’t load the photo"
+        title="Couldn't load the photo"
         message="Check your connection and try again."
         onRetry={() => setHasFailed(false)}
       />

@@ -44,7 +44,7 @@ export function SavingsNotice({ savings, itemCount }: SavingsNoticeProps) {
         onClose={() => setIsSheetOpen(false)}
       >
         <AppText variant="small" color="muted">
-          At the store’s latest prices. Only items that are linked to a product are compared.
+          At the latest prices of this store. Only items that are linked to a product are compared.
         </AppText>
         <View>
           {items.map((item) => (

@@ -140,7 +140,7 @@ export function ItemForm({ title, receipt, item }: ItemFormProps) {
           isOpen={openSheet === "deletion"}
           isDestructive
           title="Delete this item?"
-          message="The receipt’s total stays the same."
+          message="The receipt's total stays the same."
           confirmLabel="Delete"
           onConfirm={() => void closeAfterWrite(deleteItem(item), "Item deleted")}
           onClose={closeSheet}

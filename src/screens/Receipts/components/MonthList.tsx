@@ -44,7 +44,7 @@ export function MonthList({ month, onChangeMonth, onScan }: MonthListProps) {
             isCompact
             icon="receipt-text-outline"
             title={`No receipts in ${formatMonth(month)}`}
-            message="Scan a receipt’s QR code to add it."
+            message="Scan a receipt's QR code to add it."
             action={{ label: "Scan a receipt", icon: "qrcode-scan", onPress: onScan }}
           />
         )

@@ -37,7 +37,7 @@ function describeReceipt(
   const day = formatRelativeDate(purchasedAt, today);
   if (state === "fetching")
     return joinDetails(day, isOnline ? "Fetching items" : "Items will load online");
-  if (state === "fetchFailed") return joinDetails(day, "Items didn’t load");
+  if (state === "fetchFailed") return joinDetails(day, "Items didn't load");
   const itemLabel = itemCount === 0 ? "No items" : formatCount(itemCount, "item");
   return joinDetails(`${day}, ${formatTime(purchasedAt)}`, getOperationLabel(opType) ?? itemLabel);
 }

@@ -43,7 +43,7 @@ export function SearchResults({ search, emptyState }: SearchResultsProps) {
           tone="accent"
           icon="cloud-off-outline"
           title="Search needs a connection"
-          message="Products you’ve already viewed are still in History."
+          message="Products you've already viewed are still in History."
           action={{ label: "Open History", onPress: () => navigation.navigate("History") }}
         />
       );

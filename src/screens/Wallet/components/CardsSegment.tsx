@@ -58,7 +58,7 @@ export function CardsSegment({ onAddCard }: { onAddCard: () => void }) {
         isCompact
         icon="magnify"
         title="No matching card"
-        message="Try another part of the store’s name or of the number."
+        message="Try another part of the store's name or of the number."
         action={{ label: "Show all cards", onPress: () => setTypedFilter("") }}
       />
     );
