@@ -114,6 +114,14 @@ def test_damaged_json_lines_are_row_errors():
     ]
 
 
+def test_deeply_nested_json_field_is_ignored():
+    nested_list = "[" * 1000 + "]" * 1000
+
+    [fields] = parse_content(f'{{"code": "1", "product_name": "Kefir", "brands": {nested_list}}}')
+
+    assert fields["brand"] == ""
+
+
 def test_json_array_is_refused_with_the_cause():
     with pytest.raises(TabularFileError, match="one JSON document"):
         open_content(json.dumps([RECORD], indent=2))

@@ -117,7 +117,7 @@ def _flatten_record(record: dict[str, Any]) -> dict[str, str]:
         for column in COLUMNS
         if column.name in record
     }
-    languages = (str(record.get("lang")), *_FALLBACK_LANGUAGES)
+    languages = (_format_scalar(record.get("lang")), *_FALLBACK_LANGUAGES)
     for name in ("product_name", "ingredients_text"):
         for language in languages:
             if not cells.get(name) and (translation := record.get(f"{name}_{language}")):
@@ -128,8 +128,12 @@ def _flatten_record(record: dict[str, Any]) -> dict[str, str]:
 
 
 def _format_value(value: object) -> str:
-    if isinstance(value, list):
-        return ",".join(map(_format_value, value))
+    return (
+        ",".join(map(_format_scalar, value)) if isinstance(value, list) else _format_scalar(value)
+    )
+
+
+def _format_scalar(value: object) -> str:
     return str(value).replace("\0", "").strip() if isinstance(value, str | int | float) else ""
 
 
