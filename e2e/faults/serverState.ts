@@ -1,4 +1,4 @@
-import type { ApiClient } from "@api/client";
+import type { ServerApi } from "@api/client";
 
 import { RECEIPT_MONTH, REGION } from "./scenario";
 
@@ -21,7 +21,7 @@ async function fetchAllPages<Item>(
   return nextPage === null ? items : [...items, ...(await fetchAllPages(fetchPage, nextPage))];
 }
 
-export function fetchReviews(api: ApiClient, gtin: string) {
+export function fetchReviews(api: ServerApi, gtin: string) {
   return fetchAllPages((page) =>
     api.get("/products/{gtin}/reviews", { params: { path: { gtin }, query: { page } } }),
   );
@@ -29,7 +29,7 @@ export function fetchReviews(api: ApiClient, gtin: string) {
 
 /** Reads the member's records back. `gtins` are the products that the writes were about. */
 export async function fetchServerState(
-  api: ApiClient,
+  api: ServerApi,
   gtins: { existing: string[]; added: string[] },
 ) {
   const { displayName } = await api.get("/me");

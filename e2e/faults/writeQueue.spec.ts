@@ -1,6 +1,6 @@
 import { setTimeout } from "node:timers/promises";
 
-import { createApiClient } from "@api/client";
+import { createServerApi } from "@api/client";
 
 import { createEmail, expect, test } from "../support/fixtures";
 import { createRandom } from "./createRandom";
@@ -30,7 +30,7 @@ async function sendQueuedWrites(phone: ReturnType<typeof createUnreliablePhone>)
 test("1,000 writes survive a failing network, app and server", async ({ server }) => {
   test.setTimeout(300_000);
   const { token } = await server.signIn(createEmail());
-  const api = createApiClient({ baseUrl: server.url, fetch, getToken: () => token });
+  const api = createServerApi({ baseUrl: server.url, fetch, getToken: () => token });
   const { items } = await api.get("/search", {
     params: { query: { category: "pantry", region: REGION } },
   });

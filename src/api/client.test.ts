@@ -1,11 +1,11 @@
-import { createApiClient, type Fetch, REQUEST_TIMEOUT_MS, UPLOAD_TIMEOUT_MS } from "./client";
+import { createServerApi, type Fetch, REQUEST_TIMEOUT_MS, UPLOAD_TIMEOUT_MS } from "./client";
 import { isNotFoundError } from "./errors";
 
 const PRODUCT_PARAMS = { path: { gtin: "4600000000015" } };
 
 function createClient(fetch: Fetch, token: string | null = null) {
   const onCallSettled = jest.fn();
-  const api = createApiClient({
+  const api = createServerApi({
     baseUrl: "https://api.example.com/",
     fetch,
     getToken: () => token,

@@ -5,7 +5,7 @@ import createClient, {
   type MaybeOptionalInit,
 } from "openapi-fetch";
 
-import { ApiError } from "./errors";
+import { CallError } from "./errors";
 import type { paths } from "./schema";
 
 export const REQUEST_TIMEOUT_MS = 10_000;
@@ -27,8 +27,8 @@ type Call<M extends Method> = <Path extends PathWith<M>>(
     : [CallOptions<M, Path>]
 ) => Promise<NonNullable<ResponseBody<M, Path>>>;
 
-/** Calls resolve with the response body, or reject with an `ApiError`. */
-export type ApiClient = { [M in Method]: Call<M> } & {
+/** Calls resolve with the response body, or reject with a `CallError`. */
+export type ServerApi = { [M in Method]: Call<M> } & {
   upload: <M extends "post" | "put", Path extends PathWith<M>>(
     method: M,
     path: Path,
@@ -45,10 +45,10 @@ export type CallResult = {
   /** The method and route template, such as `GET /products/{gtin}`. Never holds user data. */
   route: string;
   token: string | null;
-  error: ApiError | null;
+  error: CallError | null;
 };
 
-export type ApiClientOptions = {
+export type ServerApiOptions = {
   baseUrl: string;
   fetch: Fetch;
   getToken: () => string | null;
@@ -79,17 +79,17 @@ async function sendWithTimeout(
     return await send(controller.signal);
   } catch (error) {
     if (callerSignal?.aborted) throw error;
-    throw new ApiError(controller.signal.aborted ? "timeout" : "network");
+    throw new CallError(controller.signal.aborted ? "timeout" : "network");
   } finally {
     clearTimeout(timer);
     callerSignal?.removeEventListener("abort", abort);
   }
 }
 
-export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
+export function createServerApi(clientOptions: ServerApiOptions): ServerApi {
   const { fetch, getToken, onCallSettled } = clientOptions;
   const baseUrl = clientOptions.baseUrl.replace(/\/$/, "");
-  // The `ApiClient` type checks each call against the schema; one untyped path serves them all.
+  // The `ServerApi` type checks each call against the schema; one untyped path serves them all.
   const request = createClient<paths>({ baseUrl, fetch }).request as UntypedRequest;
 
   async function call(
@@ -107,11 +107,11 @@ export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
         timeoutMs,
         options.signal,
       );
-      if (!response.ok) throw new ApiError("http", { status: response.status, body: error });
+      if (!response.ok) throw new CallError("http", { status: response.status, body: error });
       onCallSettled?.({ route, token, error: null });
       return data as never;
     } catch (error) {
-      if (error instanceof ApiError) onCallSettled?.({ route, token, error });
+      if (error instanceof CallError) onCallSettled?.({ route, token, error });
       throw error;
     }
   }

@@ -1,6 +1,6 @@
 import { type QueryKey, QueryObserver } from "@tanstack/react-query";
 
-import { ApiError } from "@api/errors";
+import { CallError } from "@api/errors";
 import { queryKeys } from "@api/queryKeys";
 
 import { createKeyValueStorage } from "../../test/fakes/keyValueStorage";
@@ -33,7 +33,7 @@ async function viewQuery(cache: PersistentQueryCache, queryKey: QueryKey, respon
 }
 
 const viewOfflineAfterRestart = (accountId: string | null, queryKey: QueryKey) =>
-  viewQuery(openCache(accountId), queryKey, new ApiError("network"));
+  viewQuery(openCache(accountId), queryKey, new CallError("network"));
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -72,7 +72,7 @@ it("forgets a record that the server no longer has", async () => {
   const body = { error: { code: "product_not_found", message: "Not found" } };
   await viewQuery(openCache(null), PRODUCT_KEY, { name: "Kefir" });
 
-  await viewQuery(openCache("anna"), PRODUCT_KEY, new ApiError("http", { status: 404, body }));
+  await viewQuery(openCache("anna"), PRODUCT_KEY, new CallError("http", { status: 404, body }));
 
   expect(await viewOfflineAfterRestart("anna", PRODUCT_KEY)).toBeUndefined();
 });
@@ -96,7 +96,7 @@ describe("accounts", () => {
 
     cache.switchAccount(otherAccountId);
 
-    expect(await viewQuery(cache, PRODUCT_KEY, new ApiError("network"))).toBeUndefined();
+    expect(await viewQuery(cache, PRODUCT_KEY, new CallError("network"))).toBeUndefined();
   });
 
   it("drops a response that arrives after the account has changed", async () => {

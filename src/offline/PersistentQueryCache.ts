@@ -6,7 +6,7 @@ import {
 import { hashKey, type Query, QueryCache, QueryClient, type QueryKey } from "@tanstack/react-query";
 import { z } from "zod";
 
-import { ApiError, isNotFoundError } from "@api/errors";
+import { CallError, isNotFoundError } from "@api/errors";
 import { queryKeys } from "@api/queryKeys";
 import { parseStoredJson } from "@utils/parseStoredJson";
 
@@ -80,7 +80,7 @@ export class PersistentQueryCache {
           networkMode: "always",
           staleTime: STALE_TIME_MS,
           retry: (retryCount, error) =>
-            retryCount === 0 && error instanceof ApiError && error.kind === "network",
+            retryCount === 0 && error instanceof CallError && error.kind === "network",
           retryDelay: NETWORK_RETRY_DELAY_MS,
           refetchOnWindowFocus: false,
           persister: (queryFn, context, query) =>

@@ -1,17 +1,17 @@
 import { z } from "zod";
 
-import { ApiError } from "@api/errors";
+import { CallError } from "@api/errors";
 
 import { createKeyValueStorage } from "../../test/fakes/keyValueStorage";
 import { defineWrite, type WriteContext } from "./defineWrite";
 import { MAX_SENT_WRITES, MAX_SERVER_ERRORS, WriteQueue } from "./WriteQueue";
 import { WriteStorage } from "./WriteStorage";
 
-const NETWORK_ERROR = new ApiError("network");
+const NETWORK_ERROR = new CallError("network");
 const LONGEST_BACKOFF_MS = 30_000;
 
 function createHttpError(status: number, message = "Refused") {
-  return new ApiError("http", { status, body: { error: { code: "test_error", message } } });
+  return new CallError("http", { status, body: { error: { code: "test_error", message } } });
 }
 
 /** Each write saves a named note; `failures` maps a note's name to the error that it meets. */
@@ -102,7 +102,7 @@ describe("sending", () => {
 
   it.each<readonly [string, Error]>([
     ["a network error", NETWORK_ERROR],
-    ["a timeout", new ApiError("timeout")],
+    ["a timeout", new CallError("timeout")],
     ...[401, 408, 429, 502, 503, 504].map(
       (status) => [`${status}`, createHttpError(status)] as const,
     ),
@@ -151,7 +151,7 @@ describe("sending", () => {
   it("keeps a write that a proxy refused, for the user to retry", async () => {
     const { startQueue, failures } = createEnvironment();
     const queue = await startQueue();
-    failures.set("first", new ApiError("http", { status: 404, body: "<h1>Not Found</h1>" }));
+    failures.set("first", new CallError("http", { status: 404, body: "<h1>Not Found</h1>" }));
 
     await queue.addNote("first");
 

@@ -1,4 +1,4 @@
-import { ApiError } from "@api/errors";
+import { CallError } from "@api/errors";
 
 export type SendErrorClass =
   /** The session has ended; the write waits for the account's next sign-in. */
@@ -13,7 +13,7 @@ export type SendErrorClass =
   | "unsendable";
 
 export function classifySendError(error: unknown): SendErrorClass {
-  if (!(error instanceof ApiError)) return "unsendable";
+  if (!(error instanceof CallError)) return "unsendable";
   const { status, code } = error;
   if (status === 401) return "unauthorized";
   if (status === 500) return "serverError";

@@ -1,11 +1,11 @@
 import type { QueryKey } from "@tanstack/react-query";
 import type { z } from "zod";
 
-import type { ApiClient } from "@api/client";
+import type { ServerApi } from "@api/client";
 import type { IconName } from "@components/media/Icon";
 import type { FileStorage } from "@device/types";
 
-export type WriteContext = { api: ApiClient; fileStorage: FileStorage };
+export type WriteContext = { api: ServerApi; fileStorage: FileStorage };
 
 export type WriteDescription = { icon: IconName; title: string; detail?: string };
 

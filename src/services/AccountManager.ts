@@ -1,4 +1,4 @@
-import type { ApiClient } from "@api/client";
+import type { ServerApi } from "@api/client";
 import { isAccountDeletedError } from "@api/errors";
 import { parseSession, type Session } from "@api/session";
 import type { Keychain } from "@device/types";
@@ -9,7 +9,7 @@ import { createStore, type ReadonlyStore } from "@utils/createStore";
 export type Account = { session: Session; writeQueue: WriteQueue };
 
 export type AccountManagerOptions = {
-  api: ApiClient;
+  api: ServerApi;
   keychain: Keychain;
   queryCache: PersistentQueryCache;
   clearHistory: () => Promise<void>;

@@ -1,5 +1,5 @@
-import { type ApiClient, type CallResult, createApiClient, type Fetch } from "@api/client";
-import { type ApiError, isAccountDeletedError, isUnreachableError } from "@api/errors";
+import { type ServerApi, type CallResult, createServerApi, type Fetch } from "@api/client";
+import { type CallError, isAccountDeletedError, isUnreachableError } from "@api/errors";
 import { queryKeys } from "@api/queryKeys";
 import type { Notice, SocketFactory } from "@api/socket";
 import { writeDefinitions } from "@api/writeRegistry";
@@ -27,7 +27,7 @@ export type AppServicesOptions = {
 
 /** Creates and connects the app's long-lived objects. Nothing here depends on React. */
 export class AppServices {
-  readonly api: ApiClient;
+  readonly api: ServerApi;
   readonly accounts: AccountManager;
   readonly connectivity: Connectivity;
   readonly liveUpdates: LiveUpdates;
@@ -45,7 +45,7 @@ export class AppServices {
 
   constructor(options: AppServicesOptions) {
     const { device, apiUrl, fetch, createSocket, storage } = options;
-    const guestApi = createApiClient({ baseUrl: apiUrl, fetch, getToken: () => null });
+    const guestApi = createServerApi({ baseUrl: apiUrl, fetch, getToken: () => null });
     this.options = options;
     this.api = this.createApi(() => this.accounts.getToken());
     this.queryCache = new PersistentQueryCache(storage, this.reportError);
@@ -136,9 +136,9 @@ export class AppServices {
   }
 
   /** Returns a client that signs its calls with the token that `getToken` gives. */
-  createApi(getToken: () => string | null): ApiClient {
+  createApi(getToken: () => string | null): ServerApi {
     const { apiUrl, fetch } = this.options;
-    return createApiClient({
+    return createServerApi({
       baseUrl: apiUrl,
       fetch,
       getToken,
@@ -182,7 +182,7 @@ export class AppServices {
     }
   }
 
-  private handleRefusedToken(error: ApiError): void {
+  private handleRefusedToken(error: CallError): void {
     if (isAccountDeletedError(error)) {
       void this.accounts.eraseDeletedAccount();
       this.notice.set({ text: "Your account has been deleted" });
@@ -198,7 +198,7 @@ export class AppServices {
   }
 
   /** Refusals are expected, and so is every failure while offline; neither is reported. */
-  private reportFailedCall(route: string, { kind, status }: ApiError): void {
+  private reportFailedCall(route: string, { kind, status }: CallError): void {
     const isRefusal = status !== undefined && status < 500;
     if (isRefusal || kind === "network" || !this.connectivity.isOnline.get()) return;
     const failure = String(status ?? kind);

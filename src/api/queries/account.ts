@@ -2,13 +2,13 @@ import { useQuery } from "@tanstack/react-query";
 
 import { queryKeys } from "@api/queryKeys";
 import { saveDisplayName, saveHomeRegion } from "@api/writes/account";
-import { useApiClient } from "@hooks/useApiClient";
 import { usePendingWrites } from "@hooks/usePendingWrites";
+import { useServerApi } from "@hooks/useServerApi";
 import { useSession } from "@hooks/useSession";
 
 /** `profile` includes queued changes, and is undefined for a guest. */
 export function useProfile() {
-  const api = useApiClient();
+  const api = useServerApi();
   const { isSignedIn } = useSession();
   const query = useQuery({
     queryKey: queryKeys.account("profile"),

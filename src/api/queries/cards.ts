@@ -2,15 +2,15 @@ import { useQuery } from "@tanstack/react-query";
 
 import { queryKeys } from "@api/queryKeys";
 import { deleteCard, recordCardUse, saveCard } from "@api/writes/cards";
-import { useApiClient } from "@hooks/useApiClient";
 import { usePendingWrites } from "@hooks/usePendingWrites";
+import { useServerApi } from "@hooks/useServerApi";
 import { useSession } from "@hooks/useSession";
 
 import { overlayCards } from "./cardOverlay";
 
 /** `cards` includes queued changes, is most recently used first, and is empty for a guest. */
 export function useCards() {
-  const api = useApiClient();
+  const api = useServerApi();
   const { isSignedIn } = useSession();
   const query = useQuery({
     queryKey: queryKeys.account("cards"),

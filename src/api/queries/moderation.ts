@@ -8,7 +8,7 @@ import {
 
 import { queryKeys } from "@api/queryKeys";
 import type { Schemas } from "@api/types";
-import { useApiClient } from "@hooks/useApiClient";
+import { useServerApi } from "@hooks/useServerApi";
 import { useSession } from "@hooks/useSession";
 import { removeDuplicates } from "@utils/removeDuplicates";
 
@@ -25,7 +25,7 @@ const moderationKeys = {
 
 /** Returns undefined until the count is known, and for anyone but a moderator. */
 export function useModerationQueueCount(): number | undefined {
-  const api = useApiClient();
+  const api = useServerApi();
   const { isModerator } = useSession();
   const query = useQuery({
     queryKey: moderationKeys.count,
@@ -36,7 +36,7 @@ export function useModerationQueueCount(): number | undefined {
 }
 
 export function useModerationQueue() {
-  const api = useApiClient();
+  const api = useServerApi();
   return useInfiniteQuery({
     queryKey: moderationKeys.queue,
     queryFn: ({ pageParam, signal }) =>
@@ -48,7 +48,7 @@ export function useModerationQueue() {
 }
 
 export function useModerationLog() {
-  const api = useApiClient();
+  const api = useServerApi();
   return useInfiniteQuery({
     queryKey: moderationKeys.log,
     queryFn: ({ pageParam, signal }) =>
@@ -70,7 +70,7 @@ function useRefetchAfterAction() {
 }
 
 export function useDecisionMutation() {
-  const api = useApiClient();
+  const api = useServerApi();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: ({ target, decision }: { target: DecisionTarget; decision: Decision }) =>
@@ -95,7 +95,7 @@ export function useDecisionMutation() {
 }
 
 export function useUndoMutation() {
-  const api = useApiClient();
+  const api = useServerApi();
   return useMutation({
     mutationFn: (actionId: string) =>
       api.post("/moderation/actions/{actionId}/undo", { params: { path: { actionId } } }),

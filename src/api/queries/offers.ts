@@ -3,8 +3,8 @@ import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tansta
 import { queryKeys } from "@api/queryKeys";
 import type { Schemas } from "@api/types";
 import { setOfferSaved } from "@api/writes/offers";
-import { useApiClient } from "@hooks/useApiClient";
 import { usePendingWrites } from "@hooks/usePendingWrites";
+import { useServerApi } from "@hooks/useServerApi";
 import { useSession } from "@hooks/useSession";
 import { useToday } from "@hooks/useToday";
 import { formatIsoDate } from "@utils/dates";
@@ -22,7 +22,7 @@ const offerKeys = {
 
 /** `offers` holds those valid on the phone's date, however old the cached list is. */
 export function useOffers() {
-  const api = useApiClient();
+  const api = useServerApi();
   const today = useToday();
   const query = useQuery({
     queryKey: offerKeys.valid,
@@ -39,7 +39,7 @@ export function useStoreOffers(storeName: string): Offer[] {
 
 /** Both sets of offer ids include queued changes, and are empty for a guest. */
 export function useSavedOffers() {
-  const api = useApiClient();
+  const api = useServerApi();
   const { isSignedIn } = useSession();
   const query = useQuery({
     queryKey: queryKeys.account("savedOffers"),
@@ -60,7 +60,7 @@ export function useSavedOffers() {
 
 /** A moderator's list, with inactive and expired offers. */
 export function useAllOffers() {
-  const api = useApiClient();
+  const api = useServerApi();
   return useInfiniteQuery({
     queryKey: offerKeys.all,
     queryFn: ({ pageParam, signal }) =>
@@ -74,7 +74,7 @@ export function useAllOffers() {
 
 /** Never cached between visits, so that an edit starts from the stored offer. */
 export function useEditableOffer(offerId: string) {
-  const api = useApiClient();
+  const api = useServerApi();
   return useQuery({
     queryKey: offerKeys.detail(offerId),
     queryFn: ({ signal }) =>
@@ -90,7 +90,7 @@ function useOfferRefetch() {
 }
 
 export function useOfferUpsertMutation(offerId: string) {
-  const api = useApiClient();
+  const api = useServerApi();
   return useMutation({
     mutationFn: (body: Schemas["OfferInput"]) =>
       api.put("/moderation/offers/{offerId}", { params: { path: { offerId } }, body }),
@@ -99,7 +99,7 @@ export function useOfferUpsertMutation(offerId: string) {
 }
 
 export function useOfferActivationMutation(offerId: string) {
-  const api = useApiClient();
+  const api = useServerApi();
   return useMutation({
     mutationFn: (active: boolean) =>
       api.patch("/moderation/offers/{offerId}", {

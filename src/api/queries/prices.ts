@@ -3,9 +3,9 @@ import { useQuery } from "@tanstack/react-query";
 import { queryKeys } from "@api/queryKeys";
 import type { Schemas } from "@api/types";
 import { submitPrice } from "@api/writes/prices";
-import { useApiClient } from "@hooks/useApiClient";
 import { usePendingWrites, type PendingWrite } from "@hooks/usePendingWrites";
 import { useRegion } from "@hooks/useRegion";
+import { useServerApi } from "@hooks/useServerApi";
 
 export type StorePrice = Schemas["StorePrice"];
 export type PriceWrite = PendingWrite<typeof submitPrice>;
@@ -17,7 +17,7 @@ const priceKeys = {
 
 /** `priceWrites` are the member's prices for this product and region that `query` lacks so far. */
 export function usePriceComparison(gtin: string) {
-  const api = useApiClient();
+  const api = useServerApi();
   const { regionId } = useRegion();
   const query = useQuery({
     queryKey: priceKeys.comparison(gtin, regionId),

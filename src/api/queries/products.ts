@@ -4,8 +4,8 @@ import { useEffect } from "react";
 import { isNotFoundError } from "@api/errors";
 import { queryKeys } from "@api/queryKeys";
 import type { Schemas } from "@api/types";
-import { useApiClient } from "@hooks/useApiClient";
 import { useRegion } from "@hooks/useRegion";
+import { useServerApi } from "@hooks/useServerApi";
 
 export type Product = Schemas["ProductDetail"];
 export type ProductSummary = Schemas["ProductSummary"];
@@ -35,7 +35,7 @@ function removePrices(product: Product): Product {
  * is returned without its prices, and is refetched.
  */
 export function useProduct(gtin: string) {
-  const api = useApiClient();
+  const api = useServerApi();
   const { regionId } = useRegion();
   const query = useQuery({
     queryKey: productKeys.detail(gtin),
@@ -64,7 +64,7 @@ export function useProduct(gtin: string) {
 
 /** What is known about a GTIN that the catalogue does not hold. */
 export function useGtinStatus(gtin: string) {
-  const api = useApiClient();
+  const api = useServerApi();
   return useQuery({
     queryKey: productKeys.status(gtin),
     queryFn: ({ signal }) =>
@@ -73,7 +73,7 @@ export function useGtinStatus(gtin: string) {
 }
 
 export function useAlternatives(gtin: string) {
-  const api = useApiClient();
+  const api = useServerApi();
   const { regionId } = useRegion();
   return useQuery({
     queryKey: productKeys.alternatives(gtin, regionId),

@@ -10,9 +10,9 @@ import { isNotFoundError } from "@api/errors";
 import { queryKeys } from "@api/queryKeys";
 import type { Schemas } from "@api/types";
 import { dismissBlacklistNotice } from "@api/writes/receipts";
-import { useApiClient } from "@hooks/useApiClient";
 import { usePendingWrites } from "@hooks/usePendingWrites";
 import { useRegion } from "@hooks/useRegion";
+import { useServerApi } from "@hooks/useServerApi";
 import { useSession } from "@hooks/useSession";
 import { getReceiptMonth } from "@utils/receipts";
 
@@ -54,7 +54,7 @@ function findListedReceipt(queryClient: QueryClient, receiptId: string) {
 
 /** `receipts` holds the loaded pages of `month` with queued changes applied. */
 export function useReceipts(month: string) {
-  const api = useApiClient();
+  const api = useServerApi();
   const { isSignedIn } = useSession();
   const query = useInfiniteQuery({
     queryKey: receiptKeys.list(month),
@@ -76,7 +76,7 @@ export function useReceipts(month: string) {
  * `items`. `isMissing` is true once the receipt is known not to exist.
  */
 export function useReceipt(receiptId: string) {
-  const api = useApiClient();
+  const api = useServerApi();
   const queryClient = useQueryClient();
   const { isSignedIn } = useSession();
   const { regionId } = useRegion();
@@ -103,7 +103,7 @@ export function useReceipt(receiptId: string) {
 
 /** Asks the server, never the cache, whether the receipt is saved and what its store is called. */
 export function useReceiptStatus(receiptId: string) {
-  const api = useApiClient();
+  const api = useServerApi();
   const { isSignedIn } = useSession();
   return useQuery({
     queryKey: receiptKeys.status(receiptId),
@@ -117,7 +117,7 @@ export function useReceiptStatus(receiptId: string) {
 
 /** Returns the undismissed notices about blacklisted products that the member bought. */
 export function useBlacklistNotices(): Schemas["BlacklistNotice"][] {
-  const api = useApiClient();
+  const api = useServerApi();
   const { isSignedIn } = useSession();
   const query = useQuery({
     queryKey: receiptKeys.blacklistNotices,

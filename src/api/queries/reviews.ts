@@ -3,8 +3,8 @@ import { useInfiniteQuery } from "@tanstack/react-query";
 import { queryKeys } from "@api/queryKeys";
 import { addFlag } from "@api/writes/flags";
 import { deleteReview, saveReview, thankReview } from "@api/writes/reviews";
-import { useApiClient } from "@hooks/useApiClient";
 import { usePendingWrites } from "@hooks/usePendingWrites";
+import { useServerApi } from "@hooks/useServerApi";
 import { useSession } from "@hooks/useSession";
 import { removeDuplicates } from "@utils/removeDuplicates";
 
@@ -32,7 +32,7 @@ export type ProductReviews = ReturnType<typeof useProductReviews>;
 
 /** `reviews` includes queued changes, and starts with the member's own review in any status. */
 export function useProductReviews(gtin: string) {
-  const api = useApiClient();
+  const api = useServerApi();
   const authorship = useAuthorship();
   const query = useInfiniteQuery({
     queryKey: reviewKeys.ofProduct(gtin),
@@ -59,7 +59,7 @@ export function useProductReviews(gtin: string) {
 
 /** `items` includes queued changes. */
 export function useOwnReviews({ isEnabled = true } = {}) {
-  const api = useApiClient();
+  const api = useServerApi();
   const authorship = useAuthorship();
   const query = useInfiniteQuery({
     queryKey: reviewKeys.own,

@@ -2,9 +2,9 @@ import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 
 import { queryKeys } from "@api/queryKeys";
 import type { ProductCategory } from "@constants/categories";
-import { useApiClient } from "@hooks/useApiClient";
 import { useDebouncedValue } from "@hooks/useDebouncedValue";
 import { useRegion } from "@hooks/useRegion";
+import { useServerApi } from "@hooks/useServerApi";
 import { removeDuplicates } from "@utils/removeDuplicates";
 
 export const MAX_SEARCH_LENGTH = 200;
@@ -16,7 +16,7 @@ const DEBOUNCE_DELAY_MS = 150;
  * the next ones arrive. `query.data` is the flat list of the loaded pages.
  */
 export function useProductSearch(text: string, category?: ProductCategory) {
-  const api = useApiClient();
+  const api = useServerApi();
   const { regionId } = useRegion();
   const typedText = text.trim();
   const debouncedText = useDebouncedValue(typedText, DEBOUNCE_DELAY_MS);

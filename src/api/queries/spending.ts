@@ -2,8 +2,8 @@ import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 
 import { queryKeys } from "@api/queryKeys";
 import type { Category } from "@constants/categories";
-import { useApiClient } from "@hooks/useApiClient";
 import { usePendingWrites } from "@hooks/usePendingWrites";
+import { useServerApi } from "@hooks/useServerApi";
 import { useSession } from "@hooks/useSession";
 import { formatIsoDate } from "@utils/dates";
 import { getReceiptMonth } from "@utils/receipts";
@@ -20,7 +20,7 @@ const spendingKeys = {
 
 /** Only the server counts spending, so the figures lag while `hasPendingChanges`. */
 export function useSpending(month: string) {
-  const api = useApiClient();
+  const api = useServerApi();
   const { isSignedIn } = useSession();
   const query = useQuery({
     queryKey: spendingKeys.month(month),
@@ -39,7 +39,7 @@ export function useSpending(month: string) {
 
 /** `months` lists the months that have stored or queued receipts, in no particular order. */
 export function useSpendingMonths() {
-  const api = useApiClient();
+  const api = useServerApi();
   const { isSignedIn } = useSession();
   const query = useQuery({
     queryKey: spendingKeys.months,
@@ -56,7 +56,7 @@ export function useSpendingMonths() {
 
 /** `data` is the flat list of the loaded pages. */
 export function useCategoryItems(month: string, category: Category) {
-  const api = useApiClient();
+  const api = useServerApi();
   const { isSignedIn } = useSession();
   return useInfiniteQuery({
     queryKey: spendingKeys.categoryItems(month, category),

@@ -1,7 +1,7 @@
 import { skipToken, useQuery } from "@tanstack/react-query";
 
 import { queryKeys } from "@api/queryKeys";
-import { useApiClient } from "@hooks/useApiClient";
+import { useServerApi } from "@hooks/useServerApi";
 
 const storeKeys = {
   list: (regionId: string | undefined) => [...queryKeys.stores, regionId] as const,
@@ -9,7 +9,7 @@ const storeKeys = {
 
 /** Fetches nothing while `regionId` is undefined. */
 export function useStores(regionId: string | undefined) {
-  const api = useApiClient();
+  const api = useServerApi();
   return useQuery({
     queryKey: storeKeys.list(regionId),
     queryFn:

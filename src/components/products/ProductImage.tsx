@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@components/media/Icon";
 import { categories, type Category } from "@constants/categories";
-import { useApiClient } from "@hooks/useApiClient";
+import { useServerApi } from "@hooks/useServerApi";
 
 /** The alpha channel appended to a category's hex colour. */
 const TINT_ALPHA = "29";
@@ -18,7 +18,7 @@ type ProductImageProps = {
 
 /** A decorative product photo. The category's icon shows until it loads, or if there is none. */
 export function ProductImage({ url, category = "other", size = 56 }: ProductImageProps) {
-  const api = useApiClient();
+  const api = useServerApi();
   const [loadedUrl, setLoadedUrl] = useState<string | null>(null);
   const { icon, color } = categories[category];
 

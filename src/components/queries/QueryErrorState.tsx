@@ -1,4 +1,4 @@
-import { ApiError, getErrorMessage } from "@api/errors";
+import { CallError, getErrorMessage } from "@api/errors";
 import { ErrorState } from "@components/feedback/ErrorState";
 import { useIsOnline } from "@hooks/useIsOnline";
 
@@ -9,7 +9,7 @@ type QueryErrorStateProps = { query: RetryableQuery; isCompact?: boolean };
 /** Explains why a query that has no cached data failed, and offers Retry. */
 export function QueryErrorState({ query, isCompact }: QueryErrorStateProps) {
   const isOnline = useIsOnline();
-  const errorKind = query.error instanceof ApiError ? query.error.kind : undefined;
+  const errorKind = query.error instanceof CallError ? query.error.kind : undefined;
   const sharedProps = { onRetry: () => query.refetch(), isRetrying: query.isFetching, isCompact };
 
   if (errorKind === "timeout") {

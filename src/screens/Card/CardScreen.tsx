@@ -1,14 +1,14 @@
 import { CardView } from "@components/cards/CardView";
 import type { RootScreenProps } from "@navigation/routes";
 
-import { CardAtTill } from "./components/CardAtTill";
+import { CardDisplay } from "./components/CardDisplay";
 
 export function CardScreen({ navigation, route }: RootScreenProps<"Card">) {
   const { cardId } = route.params;
   return (
     <CardView cardId={cardId}>
       {(card) => (
-        <CardAtTill
+        <CardDisplay
           card={card}
           onEdit={() => navigation.navigate("CardEditor", { cardId })}
           onDeleted={navigation.goBack}

@@ -5,13 +5,13 @@ import type { ModerationItem } from "@api/queries/moderation";
 import { Sheet } from "@components/sheets/Sheet";
 import { AppText } from "@components/typography/AppText";
 import { radii } from "@constants/theme";
-import { useApiClient } from "@hooks/useApiClient";
+import { useServerApi } from "@hooks/useServerApi";
 
 type SubmissionSheetProps = { item: ModerationItem; onClose: () => void };
 
 /** A submitted product's uncropped photo and full name. Open while mounted. */
 export function SubmissionSheet({ item: { product, imageUrl }, onClose }: SubmissionSheetProps) {
-  const api = useApiClient();
+  const api = useServerApi();
   return (
     <Sheet isOpen title={product.name} onClose={onClose}>
       {imageUrl === null ? (

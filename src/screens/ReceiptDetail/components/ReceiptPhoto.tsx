@@ -16,14 +16,14 @@ import { Sheet } from "@components/sheets/Sheet";
 import { radii } from "@constants/theme";
 import { useTheme } from "@contexts/ThemeContext";
 import { useDevice } from "@device/DeviceContext";
-import { useApiClient } from "@hooks/useApiClient";
 import { usePhotoWrite } from "@hooks/usePhotoWrite";
+import { useServerApi } from "@hooks/useServerApi";
 import { useWriteQueue } from "@hooks/useWriteQueue";
 
 const DEFAULT_ASPECT_RATIO = 3 / 4;
 
 export function ReceiptPhoto({ receipt }: { receipt: Receipt }) {
-  const api = useApiClient();
+  const api = useServerApi();
   const { fileStorage } = useDevice();
   const { enqueue } = useWriteQueue();
   const enqueueWithPhoto = usePhotoWrite();

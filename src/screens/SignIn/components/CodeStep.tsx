@@ -1,13 +1,13 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 
-import { ApiError, getErrorMessage } from "@api/errors";
+import { CallError, getErrorMessage } from "@api/errors";
 import type { Schemas } from "@api/types";
 import { Button } from "@components/buttons/Button";
 import { useToast } from "@components/feedback/ToastProvider";
 import { ScreenBody } from "@components/layout/ScreenFrame";
 import { AppText } from "@components/typography/AppText";
-import { useApiClient } from "@hooks/useApiClient";
+import { useServerApi } from "@hooks/useServerApi";
 
 import { useCountdown } from "../hooks/useCountdown";
 import { CODE_LENGTH, CodeField } from "./CodeField";
@@ -22,7 +22,7 @@ type CodeStepProps = {
 };
 
 export function CodeStep({ email, onVerified, onChangeEmail }: CodeStepProps) {
-  const api = useApiClient();
+  const api = useServerApi();
   const showToast = useToast();
   const [code, setCode] = useState("");
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -34,7 +34,7 @@ export function CodeStep({ email, onVerified, onChangeEmail }: CodeStepProps) {
     onError: (error) => {
       setErrorMessage(getErrorMessage(error));
       // A refused code makes room for the next one. After a failed connection it can be sent again.
-      if (error instanceof ApiError && error.status === 400) setCode("");
+      if (error instanceof CallError && error.status === 400) setCode("");
     },
   });
 

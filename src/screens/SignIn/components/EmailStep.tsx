@@ -6,7 +6,7 @@ import { getErrorMessage } from "@api/errors";
 import { Button } from "@components/buttons/Button";
 import { FormTextField } from "@components/forms/FormTextField";
 import { ScreenBody } from "@components/layout/ScreenFrame";
-import { useApiClient } from "@hooks/useApiClient";
+import { useServerApi } from "@hooks/useServerApi";
 
 import { StepIntro } from "./StepIntro";
 
@@ -22,7 +22,7 @@ const emailSchema = z.object({
 type EmailStepProps = { initialEmail: string; onCodeSent: (email: string) => void };
 
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
-  const api = useApiClient();
+  const api = useServerApi();
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(emailSchema),
     defaultValues: { email: initialEmail },

@@ -25,9 +25,9 @@ const MENU_OPTIONS = [
   { value: "delete", label: "Delete card", icon: "trash-can-outline", isDestructive: true },
 ] as const;
 
-type CardAtTillProps = { card: LoyaltyCard; onEdit: () => void; onDeleted: () => void };
+type CardDisplayProps = { card: LoyaltyCard; onEdit: () => void; onDeleted: () => void };
 
-export function CardAtTill({ card, onEdit, onDeleted }: CardAtTillProps) {
+export function CardDisplay({ card, onEdit, onDeleted }: CardDisplayProps) {
   const { width } = useWindowDimensions();
   const offers = useStoreOffers(card.storeName);
   const copyText = useCopyText();
