@@ -45,7 +45,7 @@ const additives = {
     name: "Carrageenan",
     nameRu: "Каррагинан",
     function: "Thickener",
-    hazard: 2,
+    hazard: 1,
     note: "A seaweed extract. Its effect on the gut is still being studied.",
   },
   E440: {

@@ -7,12 +7,12 @@ export function useMemberAction() {
   const navigation = useNavigation();
   const { accounts, actionAfterSignIn } = useServices();
 
-  return function runAsMember(action: () => unknown): void {
+  return function runAsMember(action: () => unknown, signInReason?: string): void {
     if (accounts.account.get()) {
       action();
     } else {
       actionAfterSignIn.set(action);
-      navigation.navigate("SignIn");
+      navigation.navigate("SignIn", { reason: signInReason });
     }
   };
 }

@@ -43,7 +43,8 @@ export type RootStackParamList = {
   CardScanner: undefined;
   Moderation: undefined;
   OfferEditor: { offerId?: string } | undefined;
-  SignIn: undefined;
+  /** `reason` tells a guest why sign-in opened, where they did not ask for it. */
+  SignIn: { reason?: string } | undefined;
   PendingChanges: undefined;
 };
 

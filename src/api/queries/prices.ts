@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
 
 import { queryKeys } from "@api/queryKeys";
 import type { Schemas } from "@api/types";
@@ -9,6 +10,8 @@ import { useServerApi } from "@hooks/useServerApi";
 
 export type StorePrice = Schemas["StorePrice"];
 export type PriceWrite = PendingWrite<typeof submitPrice>;
+
+const SHOPPING_TRIP_DURATION_MS = 30 * 60 * 1000;
 
 const priceKeys = {
   comparison: (gtin: string, regionId: string | undefined) =>
@@ -39,4 +42,12 @@ export function usePriceComparison(gtin: string) {
   );
 
   return { query, priceWrites };
+}
+
+/** Returns the store of the member's latest price in `regionId`, if it is from this shopping trip. */
+export function useRecentStoreName(regionId: string): string | undefined {
+  const [tripStartedAt] = useState(() => Date.now() - SHOPPING_TRIP_DURATION_MS);
+  return usePendingWrites([submitPrice], { dataUpdatedAt: tripStartedAt })
+    .filter(({ createdAt, payload }) => createdAt >= tripStartedAt && payload.region === regionId)
+    .at(-1)?.payload.storeName;
 }

@@ -4,6 +4,7 @@ import { queryKeys } from "@api/queryKeys";
 import { categories, type Category } from "@constants/categories";
 import { defineWrite } from "@offline/defineWrite";
 import { formatLongDate } from "@utils/dates";
+import { formatAmount } from "@utils/money";
 import { joinDetails } from "@utils/text";
 
 const receiptSchema = z.object({
@@ -39,7 +40,12 @@ const getItemParams = ({ receipt, itemId }: z.infer<typeof itemPayloadSchema>) =
 });
 
 function describeReceiptWrite(title: string, { receipt }: BasePayload, itemName?: string) {
-  const detail = joinDetails(itemName, receipt.storeName, formatLongDate(receipt.purchasedAt));
+  const detail = joinDetails(
+    itemName,
+    receipt.storeName,
+    formatAmount(receipt.totalMinor),
+    formatLongDate(receipt.purchasedAt),
+  );
   return { icon: "receipt-text-outline", title, detail } as const;
 }
 

@@ -10,6 +10,8 @@ import { createThemedStyles } from "@contexts/ThemeContext";
 export type ToastOptions = {
   message: string;
   kind?: "success" | "error" | "info";
+  /** `top` keeps the controls of a viewfinder free. */
+  position?: "top" | "bottom";
   action?: { label: string; onPress: () => void };
 };
 
@@ -62,6 +64,9 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.md,
     minHeight: sizes.control,
     paddingHorizontal: spacing.lg,
+    // Sets the toast off from the camera, which is dark in the light theme too.
+    borderWidth: 1,
+    borderColor: colors.muted,
     borderRadius: radii.control,
     backgroundColor: colors.text,
   },

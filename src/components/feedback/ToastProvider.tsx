@@ -12,8 +12,10 @@ const LONG_DURATION_MS = 7000;
 const LONG_MESSAGE_LENGTH = 50;
 /** Clears the tab bar and a screen's bottom bar. */
 const BOTTOM_OFFSET = 84;
+/** Clears the Offline banner and the title bar. */
+const TOP_OFFSET = 84;
 
-type ShowToast = (options: ToastOptions) => void;
+type ShowToast = (options: ToastOptions | null) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
@@ -35,6 +37,11 @@ export function ToastProvider({ children }: PropsWithChildren) {
     return () => clearTimeout(timeoutId);
   }, [toast, haptics]);
 
+  const positionStyles = {
+    top: { flex: 1, marginTop: insets.top + TOP_OFFSET },
+    bottom: { marginBottom: insets.bottom + BOTTOM_OFFSET },
+  };
+
   return (
     <ToastContext value={setToast}>
       {children}
@@ -44,7 +51,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
         style={styles.overlay}
       >
         {toast && (
-          <View style={[styles.container, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}>
+          <View style={[styles.container, positionStyles[toast.position ?? "bottom"]]}>
             <Toast key={toast.message} {...toast} onDismiss={() => setToast(null)} />
           </View>
         )}
@@ -53,7 +60,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
   );
 }
 
-/** Returns a function with a stable identity that replaces the current toast. */
+/** Returns a function with a stable identity that replaces the current toast. Null hides it. */
 export function useToast(): ShowToast {
   const showToast = use(ToastContext);
   if (!showToast) throw new Error("useToast requires a ToastProvider ancestor.");

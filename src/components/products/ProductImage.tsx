@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@components/media/Icon";
 import { categories, type Category } from "@constants/categories";
+import { useIsOnline } from "@hooks/useIsOnline";
 import { useServerApi } from "@hooks/useServerApi";
 
 /** The alpha channel appended to a category's hex colour. */
@@ -20,6 +21,8 @@ type ProductImageProps = {
 export function ProductImage({ url, category = "other", size = 56 }: ProductImageProps) {
   const api = useServerApi();
   const [loadedUrl, setLoadedUrl] = useState<string | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+  const isOnline = useIsOnline();
   const { icon, color } = categories[category];
 
   return (
@@ -38,10 +41,13 @@ export function ProductImage({ url, category = "other", size = 56 }: ProductImag
       {(!url || loadedUrl !== url) && <Icon name={icon} size={size * 0.46} color={color} />}
       {url ? (
         <Image
+          // Remounting on reconnection retries a failed photo.
+          key={String(hasFailed && isOnline)}
           source={api.resolveUrl(url)}
           recyclingKey={url}
           contentFit="cover"
           alt=""
+          onError={() => setHasFailed(true)}
           onLoad={() => setLoadedUrl(url)}
           style={StyleSheet.absoluteFill}
         />

@@ -20,7 +20,7 @@ export function usePhotoScan(symbologies: Symbology[], onScan: (codes: ScannedCo
     if (codes.length > 0) {
       onScan(codes);
     } else {
-      showToast({ kind: "error", message: "No code found in this photo" });
+      showToast({ kind: "error", position: "top", message: "No code found in this photo" });
     }
   }
 
@@ -29,7 +29,7 @@ export function usePhotoScan(symbologies: Symbology[], onScan: (codes: ScannedCo
     isScanningRef.current = true;
     await decodePickedPhoto().catch((error: unknown) => {
       crashReporter.reportError(error);
-      showToast({ kind: "error", message: "Couldn't read this photo" });
+      showToast({ kind: "error", position: "top", message: "Couldn't read this photo" });
     });
     isScanningRef.current = false;
   };

@@ -5,7 +5,11 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 
 import { Button } from "@components/buttons/Button";
+import { ToastProvider } from "@components/feedback/ToastProvider";
+import { DeviceContext } from "@device/DeviceContext";
 
+import { createSimulatedPhone } from "../../../dev/device/createSimulatedPhone";
+import { createMemoryStorage } from "../../../test/fakes/memoryStorage";
 import { ConfirmSheet } from "./ConfirmSheet";
 import { SheetProvider } from "./SheetProvider";
 
@@ -31,9 +35,13 @@ async function openSheet() {
   render(
     <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
       <GestureHandlerRootView>
-        <SheetProvider>
-          <DeleteFlow onConfirm={onConfirm} />
-        </SheetProvider>
+        <DeviceContext value={createSimulatedPhone(createMemoryStorage()).device}>
+          <ToastProvider>
+            <SheetProvider>
+              <DeleteFlow onConfirm={onConfirm} />
+            </SheetProvider>
+          </ToastProvider>
+        </DeviceContext>
       </GestureHandlerRootView>
     </SafeAreaInsetsContext>,
   );

@@ -17,6 +17,7 @@ import {
 import { BackHandler, Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useToast } from "@components/feedback/ToastProvider";
 import { AppText } from "@components/typography/AppText";
 import { radii, spacing } from "@constants/theme";
 import { createThemedStyles } from "@contexts/ThemeContext";
@@ -46,6 +47,7 @@ export function Sheet({ isOpen, ...props }: SheetProps) {
 function OpenSheet({ title, onClose, isFullHeight = false, children }: Omit<SheetProps, "isOpen">) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const showToast = useToast();
   const screenNavigation = use(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
@@ -61,6 +63,9 @@ function OpenSheet({ title, onClose, isFullHeight = false, children }: Omit<Shee
       modal?.dismiss();
     };
   }, []);
+
+  // An earlier toast would cover the title.
+  useEffect(() => showToast(null), [showToast]);
 
   const closeSheet = useEffectEvent(() => onClose());
 

@@ -64,6 +64,16 @@ test("returns to the list, which shows the new price", async () => {
   ).toBeOnTheScreen();
 });
 
+test("starts the next price with the store of the previous one", async () => {
+  const app = await renderScreen();
+  await fillForm("70");
+  await savePrice(app);
+
+  await pressButton("Add price");
+
+  expect(await screen.findByRole("button", { name: "Store in Moscow, Fairday" })).toBeOnTheScreen();
+});
+
 test.each([
   ["", "Enter the price."],
   ["0", "The price must be more than zero."],

@@ -137,14 +137,14 @@ describe("additives", () => {
   it("explains an additive in a sheet", async () => {
     await renderYogurt();
 
-    await pressButton("E407 Carrageenan, Moderate risk");
+    await pressButton("E407 Carrageenan, Low risk");
 
     expect(await screen.findByText(/^A seaweed extract/)).toBeOnTheScreen();
   });
 
   it("closes its sheet when a notification opens another screen", async () => {
     const app = await renderYogurt();
-    await pressButton("E407 Carrageenan, Moderate risk");
+    await pressButton("E407 Carrageenan, Low risk");
     await screen.findByText(/^A seaweed extract/);
 
     act(() => app.phone.sendPushMessage({ text: "See your history", path: "history" }));
@@ -240,6 +240,16 @@ describe("prices", () => {
     expect(screen.getByText(YOGURT_NAME)).toBeOnTheScreen();
     expect(screen.queryByText(/89\.90/)).toBeNull();
   });
+});
+
+it("opens Compare prices offline for a product that was viewed online", async () => {
+  const app = await renderProduct(SAMPLE_GTINS.yogurt);
+  await screen.findByText("Most thanked");
+  await app.setOffline(true);
+
+  await pressButton(/^Compare prices/);
+
+  expect(await screen.findByText(/^Cheapest/)).toBeOnTheScreen();
 });
 
 describe("title bar", () => {

@@ -43,6 +43,16 @@ test("sends the phone's date for the comparison", async () => {
   expect(app.api.getRequests("GET /spending")[0]?.query.today).toBe(formatIsoDate(new Date()));
 });
 
+test("shows the month offline although its tab was never opened", async () => {
+  const app = await renderApp({ account: "member", route: { name: "Profile" } });
+  await screen.findByRole("tab", { name: "Receipts, 1 alert" });
+  await app.setOffline(true);
+
+  fireEvent.press(screen.getByRole("tab", { name: /^Receipts/ }));
+
+  expect(await screen.findByRole("button", CORNERLY_ROW)).toBeOnTheScreen();
+});
+
 describe("when the app resumes on a later date", () => {
   afterEach(() => jest.useRealTimers());
 

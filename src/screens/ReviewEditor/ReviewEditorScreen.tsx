@@ -87,7 +87,7 @@ export function ReviewEditorScreen({ navigation, route }: RootScreenProps<"Revie
       <ProductHeading
         title={product.name}
         subtitle={product.brand}
-        imageUrl={product.thumbnailUrl}
+        imageUrl={productQuery.data?.imageUrl ?? product.thumbnailUrl}
         category={product.category}
       />
       {review && <ModerationNotice status={review.status} />}

@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import type { Schemas } from "@api/types";
 import { ScreenShell } from "@components/layout/ScreenFrame";
+import type { RootScreenProps } from "@navigation/routes";
 
 import { CodeStep } from "./components/CodeStep";
 import { EmailStep } from "./components/EmailStep";
@@ -12,7 +13,7 @@ type Step =
   | { name: "email" | "code"; email: string }
   | { name: "displayName"; verification: Schemas["SignIn"] };
 
-export function SignInScreen() {
+export function SignInScreen({ route }: RootScreenProps<"SignIn">) {
   const [step, setStep] = useState<Step>({ name: "email", email: "" });
   const completeSignIn = useCompleteSignIn();
 
@@ -26,6 +27,7 @@ export function SignInScreen() {
     <ScreenShell title="Sign in" backButton="close">
       {step.name === "email" && (
         <EmailStep
+          reason={route.params?.reason}
           initialEmail={step.email}
           onCodeSent={(email) => setStep({ name: "code", email })}
         />

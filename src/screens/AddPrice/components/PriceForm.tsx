@@ -5,6 +5,7 @@ import { Controller, useForm } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import type { z } from "zod";
 
+import { useRecentStoreName } from "@api/queries/prices";
 import { useProduct } from "@api/queries/products";
 import { submitPrice } from "@api/writes/prices";
 import { Button } from "@components/buttons/Button";
@@ -32,17 +33,22 @@ const MAX_AGE_DAYS = 90;
 
 type PriceFormProps = { gtin: string; regionId: string; regionName: string; storeName?: string };
 
-export function PriceForm({ gtin, regionId, regionName, storeName = "" }: PriceFormProps) {
+export function PriceForm({ gtin, regionId, regionName, storeName }: PriceFormProps) {
   const navigation = useNavigation();
   const product = useProduct(gtin).data;
   const { currencySymbol, formatMoney } = useMoney();
   const { enqueue } = useWriteQueue();
   const showToast = useToast();
   const isOnline = useIsOnline();
+  const recentStoreName = useRecentStoreName(regionId);
   const today = parseISO(useToday());
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(priceFormSchema),
-    defaultValues: { amount: "", storeName, observedAt: formatIsoDate(today) },
+    defaultValues: {
+      amount: "",
+      storeName: storeName ?? recentStoreName ?? "",
+      observedAt: formatIsoDate(today),
+    },
   });
   const { discardSheet, allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
 
@@ -79,7 +85,7 @@ export function PriceForm({ gtin, regionId, regionName, storeName = "" }: PriceF
       <ProductHeading
         title={product?.name ?? `Barcode ${gtin}`}
         subtitle={product?.brand}
-        imageUrl={product?.thumbnailUrl}
+        imageUrl={product?.imageUrl}
         category={product?.category}
       />
       <FormTextField

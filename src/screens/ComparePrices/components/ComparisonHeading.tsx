@@ -25,7 +25,7 @@ export function ComparisonHeading({ gtin, comparison }: ComparisonHeadingProps) 
             ? `Average ${formatMoney(averageMinor)} in ${regionName}`
             : product?.brand
         }
-        imageUrl={product?.thumbnailUrl}
+        imageUrl={product?.imageUrl}
         category={product?.category}
       />
       {flaggedCount > 0 && (

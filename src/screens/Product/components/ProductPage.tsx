@@ -3,6 +3,7 @@ import { useRef, useState } from "react";
 import { FlatList, StyleSheet, View, type LayoutChangeEvent } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { usePriceComparison } from "@api/queries/prices";
 import type { Product } from "@api/queries/products";
 import { useProductReviews } from "@api/queries/reviews";
 import { queryKeys } from "@api/queryKeys";
@@ -35,6 +36,8 @@ export function ProductPage({ product, query }: ProductPageProps) {
   const gtin = product.id;
   const queryClient = useQueryClient();
   const productReviews = useProductReviews(gtin);
+  // Caches Compare prices too, so that it opens in a store without signal.
+  usePriceComparison(gtin);
   const refreshProps = usePullToRefresh(() =>
     queryClient.invalidateQueries({ queryKey: queryKeys.product(gtin) }),
   );

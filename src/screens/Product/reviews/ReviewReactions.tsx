@@ -4,8 +4,8 @@ import type { Review } from "@api/queries/reviewOverlay";
 import { thankReview } from "@api/writes/reviews";
 import { Chip } from "@components/buttons/Chip";
 import { Badge, PendingBadge } from "@components/feedback/Badge";
+import { useToast } from "@components/feedback/ToastProvider";
 import { spacing } from "@constants/theme";
-import { useDevice } from "@device/DeviceContext";
 import { useMemberAction } from "@hooks/useMemberAction";
 import { useWriteQueue } from "@hooks/useWriteQueue";
 import { joinDetails } from "@utils/text";
@@ -13,14 +13,14 @@ import { joinDetails } from "@utils/text";
 /** The Thank button of another member's review, and the viewer's own marks on it. */
 export function ReviewReactions({ review, authorName }: { review: Review; authorName: string }) {
   const { enqueue } = useWriteQueue();
-  const { haptics } = useDevice();
+  const showToast = useToast();
   const runAsMember = useMemberAction();
   const { isThanked, thanksCount } = review;
   const verb = isThanked ? "Thanked" : "Thank";
 
   async function sendThanks() {
     const payload = { reviewId: review.id, gtin: review.productId, authorName };
-    if (await enqueue(thankReview, payload)) haptics.tick();
+    if (await enqueue(thankReview, payload)) showToast({ message: `You thanked ${authorName}` });
   }
 
   return (

@@ -11,6 +11,7 @@ import { sizes, spacing } from "@constants/theme";
 import { useLayoutSize } from "@hooks/useLayoutSize";
 import { useMoney } from "@hooks/useMoney";
 import { formatAmount } from "@utils/money";
+import { attachUnits } from "@utils/text";
 
 const WEIGHT_DECIMAL_COUNT = 3;
 
@@ -40,7 +41,7 @@ export function ItemRow({ item, onEdit, onChangeCategory }: ItemRowProps) {
         style={[styles.summary, isLargeText && styles.stacked]}
       >
         <View style={!isLargeText && styles.fill}>
-          <AppText>{name}</AppText>
+          <AppText>{attachUnits(name)}</AppText>
           {isBlacklisted && <Badge label="Blacklisted" tone="danger" style={styles.badge} />}
         </View>
         <AppText weight="semibold">{amount}</AppText>

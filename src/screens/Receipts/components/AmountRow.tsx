@@ -6,6 +6,7 @@ import { PendingBadge } from "@components/feedback/Badge";
 import { cardGroupStyles } from "@components/layout/CardGroup";
 import { AppText } from "@components/typography/AppText";
 import { useLayoutSize } from "@hooks/useLayoutSize";
+import { attachUnits } from "@utils/text";
 
 type AmountRowProps = Omit<TouchableProps, "label" | "children" | "style"> & {
   title: string;
@@ -36,7 +37,7 @@ export function AmountRow({
       {!isLargeText && !isNarrow && leading}
       <View style={!isLargeText && styles.texts}>
         <AppText weight={isTitleBold ? "semibold" : "regular"} numberOfLines={3}>
-          {title}
+          {attachUnits(title)}
         </AppText>
         <AppText variant="small" color="muted" numberOfLines={3}>
           {subtitle}

@@ -14,7 +14,7 @@ import { formatShortDate } from "@utils/dates";
 
 const TITLE = "You bought a blacklisted product";
 /** Each dismissal brings up the next notice. */
-const MAX_VISIBLE_COUNT = 2;
+const MAX_VISIBLE_COUNT = 1;
 
 export function BlacklistNotices() {
   const styles = useStyles();

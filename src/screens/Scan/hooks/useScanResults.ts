@@ -4,6 +4,7 @@ import { useToast } from "@components/feedback/ToastProvider";
 import { useDevice } from "@device/DeviceContext";
 import type { ScannedCode } from "@device/types";
 import { useMemberAction } from "@hooks/useMemberAction";
+import { useMoney } from "@hooks/useMoney";
 import { parseScanPayload, type RejectionReason, type ScanResult } from "@utils/parseScanPayload";
 
 const REJECTION_MESSAGES: Record<RejectionReason, string> = {
@@ -16,12 +17,13 @@ const REJECTION_MESSAGES: Record<RejectionReason, string> = {
 export function useScanResults() {
   const navigation = useNavigation();
   const { haptics } = useDevice();
+  const { formatMoney } = useMoney();
   const runAsMember = useMemberAction();
   const showToast = useToast();
 
   function openResult(result: ScanResult) {
     if (result.kind === "rejected") {
-      showToast({ kind: "error", message: REJECTION_MESSAGES[result.reason] });
+      showToast({ kind: "error", position: "top", message: REJECTION_MESSAGES[result.reason] });
       return;
     }
     haptics.tick();
@@ -29,7 +31,10 @@ export function useScanResults() {
       navigation.navigate("Product", { gtin: result.gtin });
     } else {
       const { kind, ...receiptCode } = result;
-      runAsMember(() => navigation.navigate("ReceiptConfirm", receiptCode));
+      runAsMember(
+        () => navigation.navigate("ReceiptConfirm", receiptCode),
+        `Sign in to save this ${formatMoney(receiptCode.totalMinor)} receipt.`,
+      );
     }
   }
 

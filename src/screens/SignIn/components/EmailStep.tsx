@@ -19,9 +19,13 @@ const emailSchema = z.object({
     .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, "Enter an email address, like name@example.com."),
 });
 
-type EmailStepProps = { initialEmail: string; onCodeSent: (email: string) => void };
+type EmailStepProps = {
+  reason?: string;
+  initialEmail: string;
+  onCodeSent: (email: string) => void;
+};
 
-export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
+export function EmailStep({ reason, initialEmail, onCodeSent }: EmailStepProps) {
   const api = useServerApi();
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(emailSchema),
@@ -44,7 +48,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
       bottomBar={<Button label="Send code" isLoading={isSubmitting} onPress={requestCode} />}
     >
       <StepIntro icon="email-outline" title="What's your email?">
-        Get a code by email to sign in or create your account. No password needed.
+        {reason ?? "Get a code by email to sign in or create your account."} No password needed.
       </StepIntro>
       <FormTextField
         control={control}
