@@ -36,6 +36,7 @@ from tillfinch.tasks import register_celery
 from tillfinch.uploads import routes as upload_routes
 from tillfinch.users import commands as user_commands
 from tillfinch.users import routes as user_routes
+from tillfinch.users.write_order import register_write_ordering
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 # Routes that take a photo raise this for their own request.
@@ -104,6 +105,7 @@ def create_app(
     register_request_logging(app)
     register_error_handlers(app)
     register_access_control(app)
+    register_write_ordering()
     register_rate_limits(app, settings)
     register_mail(app, settings)
     register_sockets(app, settings, async_mode)

@@ -49,9 +49,20 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_sign_in_codes_expires_at"), "sign_in_codes", ["expires_at"], unique=False
     )
+    op.create_table(
+        "write_sequences",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("stream_id", sa.Text(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_write_sequences_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_write_sequences")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("write_sequences")
     op.drop_table("sign_in_codes")
     op.drop_table("users")
     op.drop_table("regions")

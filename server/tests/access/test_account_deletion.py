@@ -16,6 +16,7 @@ DELETION_RULES = {
     "product_links.user_id": DELETED,
     "receipts.user_id": DELETED,
     "saved_offers.user_id": DELETED,
+    "write_sequences.user_id": DELETED,
     "flags.user_id": DETACHED,
     "moderation_actions.moderator_id": DETACHED,
     "moderation_actions.undone_by_id": DETACHED,

@@ -39,3 +39,15 @@ class User(Base):
     @property
     def is_moderator(self) -> bool:
         return self.role is Role.MODERATOR
+
+
+class WriteSequence(Base):
+    """The position of the latest write that was accepted from a member's write queue."""
+
+    __tablename__ = "write_sequences"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    stream_id: Mapped[str]
+    number: Mapped[int]
