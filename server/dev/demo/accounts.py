@@ -22,7 +22,7 @@ TEST_LOGINS = {
     MODERATOR_EMAIL: "Pavel D.",
 }
 
-_FIRST_NAMES = "Oleg Irina Dmitry Sveta Artem Katya Timur Lena Nikita Olga Ильдар Настя".split()  # noqa: SIM905
+_FIRST_NAMES = "Oleg Irina Dmitry Sveta Artem Katya Timur Lena Nikita Olga Ildar Nastya".split()  # noqa: SIM905
 _SHOPPER_NAMES = [
     f"{first_name}{initial}"
     for initial in ("", " S.", " M.", " R.", " T.")

@@ -18,7 +18,7 @@ _PRICES_PER_KILOGRAM = {
     "Beef mince, chilled": 62900,
 }
 _EXCLUDED_CATEGORIES = (Category.BABY, Category.TOBACCO)
-_BLACKLISTED_NAME_PREFIX = "Milk sausages"
+_BLACKLISTED_NAME_PREFIXES = ("Milk sausages", "Country butter")
 
 
 def build_product_line(product: DemoProduct, quantity: int = 1, markup_percent: int = 0) -> Line:
@@ -43,7 +43,7 @@ def build_basket(random: Random, line_count: int) -> list[Line]:
         product
         for product in get_demo_products()
         if product.category not in _EXCLUDED_CATEGORIES
-        and not product.name.startswith(_BLACKLISTED_NAME_PREFIX)
+        and not product.name.startswith(_BLACKLISTED_NAME_PREFIXES)
     ]
     weighed_goods = random.sample(list(_PRICES_PER_KILOGRAM.items()), line_count // 4)
     lines = [

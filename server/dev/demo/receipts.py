@@ -34,8 +34,8 @@ def load_receipts() -> None:
     if db.session.scalar(select(Receipt.id).filter_by(user_id=member.id).limit(1)):
         return
     random = Random(6)
-    for days_ago in range(0, 84, 3):
-        lines = build_basket(random, random.randint(4, 14))
+    for days_ago in (0, *range(6, 84, 3)):
+        lines = build_basket(random, random.randint(8, 11))
         _add_itemized_receipt(member, random.choice(_STORE_NAMES), days_ago, lines)
 
     sausages = build_product_line(get_demo_product("Milk sausages"))
