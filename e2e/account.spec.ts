@@ -99,12 +99,12 @@ test("deleting the account signs out and ends its token", async ({ app, page, se
   expect((await member.api.GET("/me")).response.status).toBe(401);
 });
 
-test("a token that the server refuses signs the member out", async ({ app, page, server }) => {
+test("an account deleted on another phone signs the member out", async ({ app, page, server }) => {
   const member = await server.signIn(createEmail());
   await member.api.DELETE("/me");
 
   await app.launch({ route, token: member.token });
 
-  await expect(page.getByText("You've been signed out.")).toBeVisible();
+  await expect(page.getByText("Your account has been deleted")).toBeVisible();
   await expect(page.getByText("Get more from every shop")).toBeVisible();
 });

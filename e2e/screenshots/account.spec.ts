@@ -67,6 +67,18 @@ test("a moderator's profile and its sheets", async ({ app, page, captureScreen }
   }
 });
 
+test("closing a sheet with typed text", async ({ app, page, captureScreen }) => {
+  await app.launch({ route, account: "member" });
+  await pressButton(page, "Edit display name");
+  await page.getByRole("textbox", { name: "Display name" }).fill("Anya");
+  await pressButton(page, "Close sheet");
+  await expect(page.getByText("Discard changes?")).toBeVisible();
+  await captureScreen("discard-changes-sheet");
+
+  await pressButton(page, "Keep editing");
+  await expect(page.getByRole("textbox", { name: "Display name" })).toHaveValue("Anya");
+});
+
 test("an expert with a long name", async ({ app, page, captureScreen }) => {
   const users = [
     { ...SAMPLE_USERS.expert, displayName: "Александра Константиновна Преображенская" },

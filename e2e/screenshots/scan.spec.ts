@@ -13,6 +13,13 @@ test("the viewfinder", async ({ app, page, captureScreen }) => {
   await captureScreen("scan-torch-and-last-viewed");
 });
 
+test("a misread code", async ({ app, page, captureScreen }) => {
+  await app.launch();
+  await app.scanCode("4609990000013");
+  await expect(page.getByText("Try again")).toBeVisible();
+  await captureScreen("scan-try-again");
+});
+
 test("a mistyped code", async ({ app, page, captureScreen }) => {
   await app.launch();
   await page.getByRole("button", { name: "Type code" }).click();
