@@ -4,6 +4,7 @@ import { queryKeys } from "@api/queryKeys";
 import type { Notice, SocketFactory } from "@api/socket";
 import { writeDefinitions } from "@api/writeRegistry";
 import type { Device } from "@device/types";
+import { addWriteSequence } from "@offline/addWriteSequence";
 import type { KeyValueStorage } from "@offline/keyValueStorage";
 import { PersistentQueryCache } from "@offline/PersistentQueryCache";
 import { storageKeys } from "@offline/storageKeys";
@@ -136,10 +137,9 @@ export class AppServices {
   }
 
   /** Returns a client that signs its calls with the token that `getToken` gives. */
-  createApi(getToken: () => string | null): ServerApi {
-    const { apiUrl, fetch } = this.options;
+  createApi(getToken: () => string | null, fetch = this.options.fetch): ServerApi {
     return createServerApi({
-      baseUrl: apiUrl,
+      baseUrl: this.options.apiUrl,
       fetch,
       getToken,
       onCallSettled: (result) => this.handleCallResult(result),
@@ -156,10 +156,11 @@ export class AppServices {
       const session = this.accounts.account.get()?.session;
       return session?.accountId === accountId ? session.token : null;
     };
+    const api = this.createApi(getOwnToken, addWriteSequence(this.options.fetch));
     return new WriteQueue({
       storage: new WriteStorage(this.options.storage, accountId),
       definitions: writeDefinitions,
-      context: { api: this.createApi(getOwnToken), fileStorage: this.options.device.fileStorage },
+      context: { api, fileStorage: this.options.device.fileStorage },
       onOutcome: (outcome) => this.handleWriteOutcome(outcome),
       onError: this.reportError,
     });
