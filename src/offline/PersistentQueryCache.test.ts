@@ -149,3 +149,26 @@ describe("eviction", () => {
     expect(await viewOfflineAfterRestart("anna", CARDS_KEY)).toEqual({ count: 1 });
   });
 });
+
+describe("a query on screen whose first fetch fails", () => {
+  async function observeForOneMinute(firstError: CallError) {
+    const queryFn = jest.fn().mockRejectedValueOnce(firstError).mockResolvedValue({ count: 1 });
+    const observer = new QueryObserver(openCache(null).client, { queryKey: PRODUCT_KEY, queryFn });
+    const unsubscribe = observer.subscribe(() => {});
+    await jest.advanceTimersByTimeAsync(60_000);
+    unsubscribe();
+    return { data: observer.getCurrentResult().data, fetchCount: queryFn.mock.calls.length };
+  }
+
+  it("is refetched after a timeout, until it has data", async () => {
+    const result = await observeForOneMinute(new CallError("timeout"));
+
+    expect(result).toEqual({ data: { count: 1 }, fetchCount: 2 });
+  });
+
+  it("is not refetched after a server error", async () => {
+    const result = await observeForOneMinute(new CallError("http", { status: 500, body: null }));
+
+    expect(result).toEqual({ data: undefined, fetchCount: 1 });
+  });
+});

@@ -23,6 +23,7 @@ declare module "@tanstack/react-query" {
 const FORMAT_VERSION = "1";
 const STALE_TIME_MS = 30_000;
 const NETWORK_RETRY_DELAY_MS = 300;
+const TIMEOUT_REFETCH_DELAY_MS = 5000;
 const UNPERSISTED_ROOT_KEYS: unknown[] = [queryKeys.search[0], queryKeys.moderation[0]];
 
 const persistedQuerySchema = z.object({
@@ -41,6 +42,12 @@ function isPersisted({ queryKey, meta }: Pick<Query, "queryKey" | "meta">): bool
 
 function getStorageKey(queryKey: QueryKey): string {
   return `${PERSISTER_KEY_PREFIX}-${hashKey(queryKey)}`;
+}
+
+/** The server may answer the next probe, so no reconnection is sure to follow a timeout. */
+function getRefetchInterval({ data, error }: Query["state"]): number | false {
+  const hasTimedOut = error instanceof CallError && error.kind === "timeout";
+  return hasTimedOut && !data ? TIMEOUT_REFETCH_DELAY_MS : false;
 }
 
 function createPersister(storage: CacheStorage) {
@@ -82,6 +89,7 @@ export class PersistentQueryCache {
           retry: (retryCount, error) =>
             retryCount === 0 && error instanceof CallError && error.kind === "network",
           retryDelay: NETWORK_RETRY_DELAY_MS,
+          refetchInterval: ({ state }) => getRefetchInterval(state),
           refetchOnWindowFocus: false,
           persister: (queryFn, context, query) =>
             this.persister.persisterFn(queryFn, context, query),
