@@ -9,6 +9,8 @@ export type WriteContext = { api: ServerApi; fileStorage: FileStorage };
 
 export type WriteDescription = { icon: IconName; title: string; detail?: string };
 
+export type DescriptionContext = { formatMoney: (amountMinor: number) => string };
+
 /** One kind of change that a member can queue. `send` must be safe to replay. */
 export type WriteDefinition<Type extends string = string, Payload = unknown, Result = unknown> = {
   /** Stored with each queued write, so it must stay the same across releases. */
@@ -17,7 +19,7 @@ export type WriteDefinition<Type extends string = string, Payload = unknown, Res
   /** Marks bookkeeping that the user never hears of, and that is dropped if it cannot be sent. */
   isSilent?: boolean;
   /** Returns the write's row in Pending changes. */
-  describe(payload: NoInfer<Payload>): WriteDescription;
+  describe(payload: NoInfer<Payload>, context: DescriptionContext): WriteDescription;
   /** A write depends on every earlier write with which it shares a record key. */
   getRecordKeys(payload: NoInfer<Payload>): string[];
   /** Returns the key prefixes of the queries to refetch once the server has answered. */

@@ -2,7 +2,6 @@ import { z } from "zod";
 
 import { queryKeys } from "@api/queryKeys";
 import { defineWrite } from "@offline/defineWrite";
-import { formatAmount } from "@utils/money";
 import { getStoreNameKey } from "@utils/storeNames";
 import { joinDetails } from "@utils/text";
 
@@ -17,10 +16,10 @@ export const submitPrice = defineWrite({
     amountMinor: z.number().int(),
     observedAt: z.string(),
   }),
-  describe: ({ amountMinor, storeName, productName }) => ({
+  describe: ({ amountMinor, storeName, productName }, { formatMoney }) => ({
     icon: "tag-plus-outline",
     title: "Add price",
-    detail: joinDetails(`${formatAmount(amountMinor)} at ${storeName}`, productName),
+    detail: joinDetails(`${formatMoney(amountMinor)} at ${storeName}`, productName),
   }),
   getRecordKeys: ({ productId, region, storeName, observedAt }) => [
     `price:${productId}:${region}:${getStoreNameKey(storeName)}:${observedAt}`,

@@ -2,9 +2,8 @@ import { z } from "zod";
 
 import { queryKeys } from "@api/queryKeys";
 import { categories, type Category } from "@constants/categories";
-import { defineWrite } from "@offline/defineWrite";
+import { defineWrite, type DescriptionContext } from "@offline/defineWrite";
 import { formatLongDate } from "@utils/dates";
-import { formatAmount } from "@utils/money";
 import { joinDetails } from "@utils/text";
 
 const receiptSchema = z.object({
@@ -39,11 +38,16 @@ const getItemParams = ({ receipt, itemId }: z.infer<typeof itemPayloadSchema>) =
   path: { id: receipt.id, itemId },
 });
 
-function describeReceiptWrite(title: string, { receipt }: BasePayload, itemName?: string) {
+function describeReceiptWrite(
+  title: string,
+  { receipt }: BasePayload,
+  { formatMoney }: DescriptionContext,
+  itemName?: string,
+) {
   const detail = joinDetails(
     itemName,
     receipt.storeName,
-    formatAmount(receipt.totalMinor),
+    formatMoney(receipt.totalMinor),
     formatLongDate(receipt.purchasedAt),
   );
   return { icon: "receipt-text-outline", title, detail } as const;
@@ -56,7 +60,7 @@ export const createReceipt = defineWrite({
     docNumber: z.string(),
     fiscalSign: z.string(),
   }),
-  describe: (payload) => describeReceiptWrite("Save receipt", payload),
+  describe: (payload, context) => describeReceiptWrite("Save receipt", payload, context),
   getRecordKeys,
   getQueryKeys,
   send: ({ receipt, ...fiscalNumbers }, { api }) => {
@@ -70,7 +74,8 @@ export const createReceipt = defineWrite({
 export const renameReceiptStore = defineWrite({
   type: "receipt.renameStore",
   payloadSchema: basePayloadSchema.extend({ storeName: z.string() }),
-  describe: (payload) => describeReceiptWrite(`Name the store ${payload.storeName}`, payload),
+  describe: (payload, context) =>
+    describeReceiptWrite(`Name the store ${payload.storeName}`, payload, context),
   getRecordKeys,
   getQueryKeys,
   send: (payload, { api }) =>
@@ -83,7 +88,7 @@ export const renameReceiptStore = defineWrite({
 export const fetchReceiptItems = defineWrite({
   type: "receipt.fetchItems",
   payloadSchema: basePayloadSchema,
-  describe: (payload) => describeReceiptWrite("Fetch items", payload),
+  describe: (payload, context) => describeReceiptWrite("Fetch items", payload, context),
   getRecordKeys,
   getQueryKeys,
   send: (payload, { api }) =>
@@ -93,7 +98,7 @@ export const fetchReceiptItems = defineWrite({
 export const deleteReceipt = defineWrite({
   type: "receipt.delete",
   payloadSchema: basePayloadSchema,
-  describe: (payload) => describeReceiptWrite("Delete receipt", payload),
+  describe: (payload, context) => describeReceiptWrite("Delete receipt", payload, context),
   getRecordKeys,
   getQueryKeys,
   send: (payload, { api }) => api.delete("/receipts/{id}", { params: getReceiptParams(payload) }),
@@ -102,7 +107,7 @@ export const deleteReceipt = defineWrite({
 export const restoreReceipt = defineWrite({
   type: "receipt.restore",
   payloadSchema: basePayloadSchema,
-  describe: (payload) => describeReceiptWrite("Restore receipt", payload),
+  describe: (payload, context) => describeReceiptWrite("Restore receipt", payload, context),
   getRecordKeys,
   getQueryKeys,
   send: (payload, { api }) =>
@@ -112,7 +117,8 @@ export const restoreReceipt = defineWrite({
 export const addReceiptItem = defineWrite({
   type: "receipt.addItem",
   payloadSchema: basePayloadSchema.extend({ item: itemFieldsSchema.extend({ id: z.string() }) }),
-  describe: (payload) => describeReceiptWrite("Add item", payload, payload.item.name),
+  describe: (payload, context) =>
+    describeReceiptWrite("Add item", payload, context, payload.item.name),
   getRecordKeys,
   getQueryKeys,
   send: (payload, { api }) =>
@@ -125,7 +131,8 @@ export const updateReceiptItem = defineWrite({
     changes: itemFieldsSchema.extend({ productId: z.string().nullable() }).partial(),
     productName: z.string().optional(),
   }),
-  describe: (payload) => describeReceiptWrite("Edit item", payload, payload.itemName),
+  describe: (payload, context) =>
+    describeReceiptWrite("Edit item", payload, context, payload.itemName),
   getRecordKeys,
   getQueryKeys,
   send: (payload, { api }) =>
@@ -138,7 +145,8 @@ export const updateReceiptItem = defineWrite({
 export const deleteReceiptItem = defineWrite({
   type: "receipt.deleteItem",
   payloadSchema: itemPayloadSchema,
-  describe: (payload) => describeReceiptWrite("Delete item", payload, payload.itemName),
+  describe: (payload, context) =>
+    describeReceiptWrite("Delete item", payload, context, payload.itemName),
   getRecordKeys,
   getQueryKeys,
   send: (payload, { api }) =>
@@ -148,7 +156,7 @@ export const deleteReceiptItem = defineWrite({
 export const attachReceiptPhoto = defineWrite({
   type: "receipt.attachPhoto",
   payloadSchema: basePayloadSchema.extend({ photoFileName: z.string() }),
-  describe: (payload) => describeReceiptWrite("Attach receipt photo", payload),
+  describe: (payload, context) => describeReceiptWrite("Attach receipt photo", payload, context),
   getRecordKeys,
   getQueryKeys,
   getFileNames: ({ photoFileName }) => [photoFileName],
@@ -162,7 +170,7 @@ export const attachReceiptPhoto = defineWrite({
 export const removeReceiptPhoto = defineWrite({
   type: "receipt.removePhoto",
   payloadSchema: basePayloadSchema,
-  describe: (payload) => describeReceiptWrite("Remove receipt photo", payload),
+  describe: (payload, context) => describeReceiptWrite("Remove receipt photo", payload, context),
   getRecordKeys,
   getQueryKeys,
   send: (payload, { api }) =>

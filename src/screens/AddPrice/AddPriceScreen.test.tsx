@@ -195,3 +195,14 @@ test("asks before discarding a typed price", async () => {
 
   expect(await screen.findByText("Discard changes?")).toBeOnTheScreen();
 });
+
+test("a price saved offline is listed in Pending changes with its currency", async () => {
+  const app = await renderScreen();
+  await fillForm("89,90");
+  await app.setOffline(true);
+  await pressButton("Save price");
+
+  await pressButton("Offline · 1 change waiting");
+
+  expect(await screen.findByText(/^89\.90\s₽ at Fairday/)).toBeOnTheScreen();
+});

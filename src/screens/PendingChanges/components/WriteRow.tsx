@@ -7,6 +7,7 @@ import { IconButton } from "@components/buttons/IconButton";
 import { Avatar } from "@components/media/Avatar";
 import { AppText } from "@components/typography/AppText";
 import { spacing } from "@constants/theme";
+import { useMoney } from "@hooks/useMoney";
 import { useToday } from "@hooks/useToday";
 import type { WriteDescription } from "@offline/defineWrite";
 import type { QueuedWrite } from "@offline/WriteStorage";
@@ -26,8 +27,10 @@ type WriteRowProps = {
 
 export function WriteRow({ write, onRetry, onDiscard, onDismiss }: WriteRowProps) {
   const today = useToday();
+  const { formatMoney } = useMoney();
   const { icon, title, detail } =
-    writeDefinitions.get(write.type)?.describe(write.payload) ?? UNREADABLE_DESCRIPTION;
+    writeDefinitions.get(write.type)?.describe(write.payload, { formatMoney }) ??
+    UNREADABLE_DESCRIPTION;
   const createdAt = new Date(write.createdAt).toISOString();
   const name = detail ? `${title}, ${detail}` : title;
 
