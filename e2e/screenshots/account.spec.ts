@@ -27,6 +27,9 @@ test("signing in", async ({ app, page, captureScreen }) => {
   await captureScreen("profile-signed-out");
 
   await pressButton(page, "Sign in");
+  await expect(page.getByRole("textbox", { name: "Email" })).toBeVisible();
+  await captureScreen("sign-in-email");
+
   await page.getByRole("textbox", { name: "Email" }).fill("olga@example");
   await pressButton(page, "Send code");
   await expect(page.getByText("Enter an email address")).toBeVisible();

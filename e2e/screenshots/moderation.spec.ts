@@ -13,6 +13,9 @@ test("Add product", async ({ app, page, captureScreen }) => {
   await page.getByRole("textbox", { name: "Name" }).fill("Ряженка 4%, 450 мл");
   await page.getByRole("textbox", { name: "Brand" }).fill("Заря");
   await page.getByRole("button", { name: /^Category/ }).click();
+  await expect(page.getByRole("dialog", { name: "Category" })).toBeVisible();
+  await captureScreen("add-product-category");
+
   await page.getByRole("radio", { name: "Dairy & eggs" }).click();
   await page.getByRole("button", { name: "Add a photo" }).click();
   await expect(page.getByRole("dialog", { name: "Add a photo" })).toBeVisible();
@@ -52,6 +55,10 @@ test("the states of Moderation", async ({ app, page, captureScreen }) => {
   await app.launch({ ...MODERATION, records: { moderationQueue: [] } });
   await expect(page.getByText("All clear")).toBeVisible();
   await captureScreen("moderation-empty");
+
+  await page.getByRole("tab", { name: "Log" }).click();
+  await expect(page.getByText("No decisions yet")).toBeVisible();
+  await captureScreen("moderation-log-empty");
 
   await app.launch({ ...MODERATION, faults: [{ kind: "slow", route: "GET /moderation/queue" }] });
   await expect(page.getByRole("progressbar", { name: "Loading the queue" })).toBeVisible();

@@ -21,6 +21,7 @@ async function addPrice(page: Page, amount: string) {
 test("the comparison", async ({ app, page, captureScreen }) => {
   await app.launch({ account: "member", route: getComparisonRoute() });
   await expect(page.getByText("Show distances")).toBeVisible();
+  await expect(page.getByRole("button", { name: "1 coupon for Cornerly" })).toBeVisible();
   await captureScreen("prices-location-not-asked");
 
   await page.getByRole("button", { name: /^Show distances/ }).click();
@@ -78,6 +79,11 @@ test("an outlier added offline", async ({ app, page, captureScreen }) => {
   await expect(page.getByText("Pending", { exact: true })).toBeVisible();
   await captureScreen("prices-offline-pending");
 
+  await page.getByRole("button", { name: "Offline · 1 change waiting" }).click();
+  await expect(page.getByText(/^899.00.₽ at Fairday/)).toBeVisible();
+  await captureScreen("pending-changes-price");
+
+  await page.getByRole("button", { name: "Back" }).click();
   await app.setOffline(false);
   await expect(page.getByText("Your price is being checked")).toBeVisible();
   await captureScreen("prices-flagged");

@@ -98,6 +98,13 @@ test("a product that does not load", async ({ app, page, captureScreen }) => {
   await captureScreen("product-offline-uncached");
 });
 
+test("a product that times out", async ({ app, page, captureScreen }) => {
+  const faults = [{ kind: "slow", route: "GET /products/{gtin}" } as const];
+  await app.launch({ route: createRoute(SAMPLE_GTINS.yogurt), faults });
+  await expect(page.getByText("This is taking too long")).toBeVisible();
+  await captureScreen("product-timeout");
+});
+
 test("an unknown product", async ({ app, page, captureScreen }) => {
   await app.launch({ route: createRoute(SAMPLE_GTINS.unknown) });
   await expect(page.getByRole("heading", { name: "Not found" })).toBeVisible();

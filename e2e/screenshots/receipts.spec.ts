@@ -74,6 +74,10 @@ test("swipe to delete", async ({ app, page, captureScreen }) => {
   await app.launch({ account: "member", route: RECEIPTS_TAB, records: { blacklistNotices: [] } });
   await swipeLeft(page.getByRole("button", { name: /^Cornerly/ }));
   await captureScreen("receipts-swipe");
+
+  await page.getByRole("button", { name: "Delete receipt, Cornerly" }).click();
+  await expect(page.getByRole("button", { name: "Undo" })).toBeVisible();
+  await captureScreen("receipts-deleted-undo");
 });
 
 test("the month while loading", async ({ app, page, captureScreen }) => {
@@ -170,6 +174,17 @@ test("entry by hand", async ({ app, page, captureScreen }) => {
   await page.getByRole("button", { name: /^Whole milk/ }).click();
   await expect(page.getByRole("button", { name: "Unlink product" })).toBeVisible();
   await captureScreen("receipt-item");
+});
+
+test("editing an item", async ({ app, page, captureScreen }) => {
+  await app.launch({ account: "member", route: getDetailRoute(SAMPLE_RECEIPT_IDS.itemized) });
+  await page.getByRole("button", { name: /^Bananas/ }).click();
+  await expect(page.getByLabel("Name")).toHaveValue("Bananas");
+  await captureScreen("receipt-item-edit");
+
+  await page.getByRole("button", { name: "Delete item" }).click();
+  await expect(page.getByRole("dialog", { name: "Delete this item?" })).toBeVisible();
+  await captureScreen("receipt-item-delete");
 });
 
 test("a photo", async ({ app, page, captureScreen }) => {

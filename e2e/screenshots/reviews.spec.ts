@@ -100,3 +100,10 @@ test("My reviews", async ({ app, page, captureScreen }) => {
   await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
   await captureScreen("my-reviews-error");
 });
+
+test("My reviews while loading", async ({ app, page, captureScreen }) => {
+  const faults = [{ kind: "slow", route: "GET /me/reviews" } as const];
+  await app.launch({ account: "member", path: "reviews", faults });
+  await expect(page.getByRole("progressbar", { name: "Loading your reviews" })).toBeVisible();
+  await captureScreen("my-reviews-loading");
+});

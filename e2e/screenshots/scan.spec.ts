@@ -13,6 +13,13 @@ test("the viewfinder", async ({ app, page, captureScreen }) => {
   await captureScreen("scan-torch-and-last-viewed");
 });
 
+test("the viewfinder offline", async ({ app, page, captureScreen }) => {
+  await app.launch();
+  await app.setOffline(true);
+  await expect(page.getByText(/^Offline/)).toBeVisible();
+  await captureScreen("scan-offline");
+});
+
 test("a misread code", async ({ app, page, captureScreen }) => {
   await app.launch();
   await app.scanCode("4609990000013");

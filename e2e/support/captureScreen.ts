@@ -3,6 +3,7 @@ import path from "node:path";
 import AxeBuilder from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
 
+import { setLongTimersPaused } from "./longTimers";
 import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from "./viewports";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
@@ -90,6 +91,7 @@ async function saveStrip(page: Page, name: string, images: Buffer[]) {
  */
 export async function captureScreen(page: Page, name: string) {
   const images: Buffer[] = [];
+  await setLongTimersPaused(page, true);
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
     images.push(await takeSettledScreenshot(page));
@@ -99,5 +101,6 @@ export async function captureScreen(page: Page, name: string) {
     }
   }
   await applyVariant(page, DEFAULT_VARIANT);
+  await setLongTimersPaused(page, false);
   await saveStrip(page, name, images);
 }

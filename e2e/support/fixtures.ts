@@ -3,6 +3,7 @@ import { test as baseTest, expect } from "@playwright/test";
 import { type AppDriver, type Backend, createAppDriver } from "./appDriver";
 import { captureScreen } from "./captureScreen";
 import { createDevServer, type DevServer } from "./devServer";
+import { installLongTimerControl } from "./longTimers";
 
 const SERVER_STARTUP_TIMEOUT_MS = 180_000;
 
@@ -52,7 +53,10 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     expect(pageErrors, "Uncaught errors in the app").toEqual([]);
   },
 
-  captureScreen: async ({ page }, use) => use((name) => captureScreen(page, name)),
+  captureScreen: async ({ page }, use) => {
+    await installLongTimerControl(page);
+    await use((name) => captureScreen(page, name));
+  },
 });
 
 export { expect };
