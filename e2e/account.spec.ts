@@ -1,14 +1,7 @@
-import type { Page } from "@playwright/test";
-
 import { createEmail, expect, test } from "./support/fixtures";
+import { renameAccount, signUp } from "./support/steps";
 
 const route = { name: "Profile" } as const;
-
-async function renameAccount(page: Page, displayName: string) {
-  await page.getByRole("button", { name: "Edit display name" }).click();
-  await page.getByRole("textbox", { name: "Display name" }).fill(displayName);
-  await page.getByRole("button", { name: "Save name" }).click();
-}
 
 test("a new member signs in with the emailed code and stays signed in", async ({
   app,
@@ -19,11 +12,7 @@ test("a new member signs in with the emailed code and stays signed in", async ({
   await app.launch({ route });
 
   await page.getByRole("button", { name: "Sign in" }).click();
-  await page.getByRole("textbox", { name: "Email" }).fill(email.toUpperCase());
-  await page.getByRole("button", { name: "Send code" }).click();
-  await page.getByRole("textbox", { name: "Code" }).fill(await server.readSignInCode(email));
-  await page.getByRole("textbox", { name: "Display name" }).fill("Оля");
-  await page.getByRole("button", { name: "Finish" }).click();
+  await signUp(page, server, email.toUpperCase(), "Оля");
   await expect(page.getByRole("heading", { name: "Оля" })).toBeVisible();
   await app.setOffline(true);
   await app.restart({ route });

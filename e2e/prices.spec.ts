@@ -1,19 +1,9 @@
-import type { Page } from "@playwright/test";
-
 import { createEmail, expect, test } from "./support/fixtures";
+import { addPrice } from "./support/steps";
 
 /** The demo product whose average in Moscow is exactly 100.00. */
 const BUCKWHEAT_GTIN = "4609990000319";
 const SPAGHETTI_GTIN = "4609990000326";
-
-async function addPrice(page: Page, amount: string, storeText: string, optionName: string) {
-  await page.getByRole("button", { name: "Add price" }).click();
-  await page.getByRole("textbox", { name: "Price" }).fill(amount);
-  await page.getByRole("button", { name: /^Store in Moscow/ }).click();
-  await page.getByLabel("Search or type a store").fill(storeText);
-  await page.getByRole("radio", { name: optionName, exact: true }).click();
-  await page.getByRole("button", { name: "Save price" }).click();
-}
 
 test("acceptance 9: a price of 900.00 against an average of 100.00 is flagged until approved", async ({
   app,

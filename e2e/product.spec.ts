@@ -1,7 +1,5 @@
+import { YOGURT_GTIN, YOGURT_NAME } from "./support/demoProducts";
 import { expect, test } from "./support/fixtures";
-
-const YOGURT_GTIN = "4609990000012";
-const YOGURT_NAME = "Blueberry yogurt 2.5%, 290 g";
 
 test("acceptance 11: a viewed product opens from History offline, under the banner", async ({
   app,

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { createEmail, expect, test } from "./support/fixtures";
+import { getButton } from "./support/steps";
 import { swipeLeft } from "./support/swipeLeft";
 
 /** The fiscal drive number selects the lookup stand-in's answer. */
@@ -14,10 +15,6 @@ const MONTH_QUERY = { params: { query: { month: "2024-01" } } };
 
 function createReceiptCode(fiscalDrive = FISCAL_DRIVES.success, time = "20240105T1230") {
   return `t=${time}&s=1234.50&fn=${fiscalDrive}&i=12345&fp=1234567890&n=1`;
-}
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
 }
 
 function getReceiptRow(page: Page) {

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { createEmail, expect, test } from "./support/fixtures";
+import { getProductRoute, signUp } from "./support/steps";
 
 /** Demo products without reviews. Each test has its own, since the tests share one database. */
 const UNREVIEWED_GTINS = {
@@ -11,10 +12,6 @@ const UNREVIEWED_GTINS = {
   batteries: "4609990000647",
   bodyMilk: "4609990000074",
 };
-
-function getProductRoute(gtin: string) {
-  return { name: "Product", params: { gtin } } as const;
-}
 
 async function postReview(page: Page, stars: number, text = "") {
   await page.getByRole("button", { name: "Rate & review" }).click();
@@ -61,11 +58,7 @@ test("acceptance 8: a guest who taps Rate & review signs in and lands in the edi
 
   await page.getByRole("button", { name: "Rate & review" }).click();
   await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();
-  await page.getByRole("textbox", { name: "Email" }).fill(email);
-  await page.getByRole("button", { name: "Send code" }).click();
-  await page.getByRole("textbox", { name: "Code" }).fill(await server.readSignInCode(email));
-  await page.getByRole("textbox", { name: "Display name" }).fill("Vera");
-  await page.getByRole("button", { name: "Finish" }).click();
+  await signUp(page, server, email, "Vera");
 
   await expect(page.getByRole("heading", { name: "Rate & review" })).toBeVisible();
   await page.getByRole("radio", { name: "5 stars" }).click();

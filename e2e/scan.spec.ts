@@ -1,7 +1,5 @@
+import { YOGURT_GTIN, YOGURT_NAME } from "./support/demoProducts";
 import { expect, test } from "./support/fixtures";
-
-const YOGURT_GTIN = "4609990000012";
-const YOGURT_NAME = "Blueberry yogurt 2.5%, 290 g";
 
 // The check's time limit is measured by `npm run benchmark:screens`.
 test("acceptance 1: a scanned EAN-13 opens its name, composition and additives", async ({

@@ -4,12 +4,11 @@ import { createAppDriver } from "./support/appDriver";
 import type { DevServer } from "./support/devServer";
 import { createEmail, expect, test } from "./support/fixtures";
 import { inspectBarcode } from "./support/inspectBarcode";
+import { getButton } from "./support/steps";
 
 const WALLET = { name: "Wallet" } as const;
 
 type Member = Awaited<ReturnType<DevServer["signIn"]>>;
-
-const getButton = (page: Page, name: string | RegExp) => page.getByRole("button", { name });
 
 async function listStoredCards({ api }: Member) {
   const { data } = await api.GET("/cards");
@@ -31,7 +30,7 @@ async function addCard(page: Page, storeName: string, number: string) {
 }
 
 async function chooseCardOption(page: Page, storeName: string, option: string) {
-  await getButton(page, storeName).click();
+  await getButton(page, new RegExp(`^${storeName}, `)).click();
   await getButton(page, "Card options").click();
   await getButton(page, option).click();
 }
@@ -45,7 +44,7 @@ async function editCard(page: Page, storeName: string, number: string) {
 
 async function deleteCard(page: Page, storeName: string) {
   await chooseCardOption(page, storeName, "Delete card");
-  await getButton(page, /^Delete$/).click();
+  await getButton(page, "Delete").click();
   await expect(page.getByRole("tab", { name: "Cards" })).toBeVisible();
 }
 
@@ -92,7 +91,7 @@ test("a card reaches a second phone, which shows it after a cold start offline",
   await secondApp.restart();
 
   await secondPage.getByRole("tab", { name: "Wallet" }).click();
-  await getButton(secondPage, "Greenmart").click();
+  await getButton(secondPage, /^Greenmart, /).click();
 
   await expectScannableCard(secondPage, "2900000148215");
   await expect(secondPage.getByText("Offline", { exact: true })).toBeVisible();

@@ -171,13 +171,13 @@ describe("corrupt storage", () => {
     ["binary noise", () => "\u0000\uFFFD\u0007"],
     ["null", () => "null"],
     ["JSON of another shape", () => '[{"version":1},7]'],
-  ])("starts and works when every row is %s", async (_damage, damageValue) => {
+  ])("starts and works when every row is %s", async (_corruption, corruptValue) => {
     const app = await renderProfile();
     await app.setOffline(true);
     await renameAccount("Anya");
     await findName("Anya");
     for (const [key, value] of await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())) {
-      await AsyncStorage.setItem(key, damageValue(value!));
+      await AsyncStorage.setItem(key, corruptValue(value!));
     }
 
     await app.restart(route);

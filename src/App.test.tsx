@@ -11,9 +11,9 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const route = { name: "Profile" } as const;
 
 function createOldToken(ageDays: number) {
-  const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now() - ageDays * DAY_MS);
+  const dateSpy = jest.spyOn(Date, "now").mockReturnValue(Date.now() - ageDays * DAY_MS);
   const token = createToken(SAMPLE_USERS.member);
-  clock.mockRestore();
+  dateSpy.mockRestore();
   return token;
 }
 
@@ -30,7 +30,7 @@ describe("the session", () => {
     );
   });
 
-  it("leaves a fresh token alone", async () => {
+  it("does not renew a fresh token", async () => {
     const app = await renderApp({ route, account: "member" });
     await screen.findByRole("heading", { name: "Anna" });
 
@@ -88,7 +88,14 @@ describe("notices and links", () => {
     expect(await screen.findByRole("heading", { name: "My reviews" })).toBeOnTheScreen();
   });
 
-  it("registers a member for push, and opens a message's screen", async () => {
+  it("registers a member for push with the session's token", async () => {
+    const { phone } = await renderApp({ route, account: "member" });
+    await screen.findByRole("heading", { name: "Anna" });
+
+    expect(phone.getState().pushToken).toBe(await phone.device.keychain.getToken());
+  });
+
+  it("shows a push message as a toast that opens its screen", async () => {
     const { phone } = await renderApp({ route, account: "member" });
     await screen.findByRole("heading", { name: "Anna" });
 
@@ -96,7 +103,6 @@ describe("notices and links", () => {
     await pressButton("View");
 
     expect(await screen.findByRole("heading", { name: "History" })).toBeOnTheScreen();
-    expect(phone.getState().pushToken).toBe(await phone.device.keychain.getToken());
   });
 
   it("starts at a deep link, with the tabs behind it", async () => {

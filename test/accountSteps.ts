@@ -1,10 +1,11 @@
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
 import { SAMPLE_SIGN_IN_CODE } from "../dev/api/account";
+import { fillField } from "./fillField";
 import { pressButton } from "./pressButton";
 
 export async function requestCode(email: string) {
-  await userEvent.paste(await screen.findByLabelText("Email"), email);
+  await fillField("Email", email);
   await pressButton("Send code");
 }
 
@@ -24,6 +25,6 @@ export async function signInAs(email: string) {
 /** Queues a write from Profile. */
 export async function renameAccount(displayName: string) {
   await pressButton("Edit display name");
-  await userEvent.paste(await screen.findByLabelText("Display name"), displayName);
+  await fillField("Display name", displayName);
   await pressButton("Save name");
 }

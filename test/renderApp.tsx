@@ -21,7 +21,9 @@ const PHONE_METRICS = {
 
 type Environment = { api: MemoryApi; faults: FaultInjector; phone: SimulatedPhone };
 
-type RenderOptions = {
+export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
+
+export type RenderOptions = {
   route?: InitialRoute | InitialRoute[];
   /** Defaults to a guest. */
   account?: SampleAccount;

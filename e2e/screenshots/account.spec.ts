@@ -4,20 +4,12 @@ import { SAMPLE_SIGN_IN_CODE } from "../../dev/api/account";
 import { SAMPLE_GTINS } from "../../dev/api/sampleProducts";
 import { SAMPLE_USERS, type User } from "../../dev/api/users";
 import { expect, test } from "../support/fixtures";
+import { getButton, renameAccount } from "../support/steps";
 
 const route = { name: "Profile" } as const;
 
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true }).click();
-
-async function renameAccount(page: Page, displayName: string) {
-  await pressButton(page, "Edit display name");
-  await page.getByRole("textbox", { name: "Display name" }).fill(displayName);
-  await pressButton(page, "Save name");
-}
-
 async function chooseRegion(page: Page, name: string) {
-  await pressButton(page, /^Home region/);
+  await getButton(page, /^Home region/).click();
   await page.getByRole("radio", { name }).click();
 }
 
@@ -26,17 +18,17 @@ test("signing in", async ({ app, page, captureScreen }) => {
   await expect(page.getByText("Moscow")).toBeVisible();
   await captureScreen("profile-signed-out");
 
-  await pressButton(page, "Sign in");
+  await getButton(page, "Sign in").click();
   await expect(page.getByRole("textbox", { name: "Email" })).toBeVisible();
   await captureScreen("sign-in-email");
 
   await page.getByRole("textbox", { name: "Email" }).fill("olga@example");
-  await pressButton(page, "Send code");
+  await getButton(page, "Send code").click();
   await expect(page.getByText("Enter an email address")).toBeVisible();
   await captureScreen("sign-in-email-error");
 
   await page.getByRole("textbox", { name: "Email" }).fill("olga.konstantinopolskaya@example.com");
-  await pressButton(page, "Send code");
+  await getButton(page, "Send code").click();
   await page.getByRole("textbox", { name: "Code" }).fill("482");
   await captureScreen("sign-in-code");
 
@@ -64,7 +56,7 @@ test("a moderator's profile and its sheets", async ({ app, page, captureScreen }
     ["Delete account", "profile-delete-sheet"],
   ] as const) {
     await app.restart({ route });
-    await pressButton(page, button);
+    await getButton(page, button).click();
     await expect(page.getByRole("dialog")).toBeVisible();
     await captureScreen(name);
   }
@@ -72,13 +64,13 @@ test("a moderator's profile and its sheets", async ({ app, page, captureScreen }
 
 test("closing a sheet with typed text", async ({ app, page, captureScreen }) => {
   await app.launch({ route, account: "member" });
-  await pressButton(page, "Edit display name");
+  await getButton(page, "Edit display name").click();
   await page.getByRole("textbox", { name: "Display name" }).fill("Anya");
-  await pressButton(page, "Close sheet");
+  await getButton(page, "Close sheet").click();
   await expect(page.getByText("Discard changes?")).toBeVisible();
   await captureScreen("discard-changes-sheet");
 
-  await pressButton(page, "Keep editing");
+  await getButton(page, "Keep editing").click();
   await expect(page.getByRole("textbox", { name: "Display name" })).toHaveValue("Anya");
 });
 
@@ -120,12 +112,12 @@ test("unsent changes", async ({ app, page, captureScreen }) => {
   await expect(page.getByText("Offline · 2 changes waiting")).toBeVisible();
   await captureScreen("profile-offline");
 
-  await pressButton(page, "Offline · 2 changes waiting");
+  await getButton(page, "Offline · 2 changes waiting").click();
   await expect(page.getByText("Waiting to send")).toBeVisible();
   await captureScreen("pending-changes");
 
-  await pressButton(page, "Back");
-  await pressButton(page, "Sign out");
+  await getButton(page, "Back").click();
+  await getButton(page, "Sign out").click();
   await expect(page.getByRole("dialog")).toBeVisible();
   await captureScreen("profile-sign-out-sheet");
 });

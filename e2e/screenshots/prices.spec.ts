@@ -1,21 +1,11 @@
-import type { Page } from "@playwright/test";
-
 import { SAMPLE_GTINS } from "../../dev/api/sampleProducts";
 import { expect, test } from "../support/fixtures";
+import { addPrice } from "../support/steps";
 
 const PRICES_ROUTE = "GET /products/{gtin}/prices";
 
 function getComparisonRoute(gtin: string = SAMPLE_GTINS.yogurt) {
   return { name: "ComparePrices", params: { gtin } } as const;
-}
-
-async function addPrice(page: Page, amount: string) {
-  await page.getByRole("button", { name: "Add price" }).click();
-  await page.getByRole("textbox", { name: "Price" }).fill(amount);
-  await page.getByRole("button", { name: /^Store in Moscow/ }).click();
-  await page.getByLabel("Search or type a store").fill("Fairday");
-  await page.getByRole("radio", { name: /Fairday/ }).click();
-  await page.getByRole("button", { name: "Save price" }).click();
 }
 
 test("the comparison", async ({ app, page, captureScreen }) => {
@@ -75,7 +65,7 @@ test("an outlier added offline", async ({ app, page, captureScreen }) => {
   await app.launch({ account: "member", route: getComparisonRoute(), records });
   await expect(page.getByText(/^Cheapest/)).toBeVisible();
   await app.setOffline(true);
-  await addPrice(page, "899");
+  await addPrice(page, "899", "Fairday", "Fairday");
   await expect(page.getByText("Pending", { exact: true })).toBeVisible();
   await captureScreen("prices-offline-pending");
 

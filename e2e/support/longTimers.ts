@@ -11,10 +11,14 @@ declare global {
 
 /** Runs in the page, so it can use nothing from this module. */
 function wrapTimerFunctions(minDelayMs: number) {
-  const { setTimeout, clearTimeout } = window;
+  const { setTimeout, clearTimeout, setInterval } = window;
   const postponedTimerIds = new Map<number, number>();
 
-  function setPausableTimeout(callback: (...args: unknown[]) => void, delayMs = 0, ...args: []) {
+  function setPausableTimeout(
+    callback: (...args: unknown[]) => void,
+    delayMs = 0,
+    ...args: unknown[]
+  ) {
     if (delayMs < minDelayMs) return setTimeout(callback, delayMs, ...args);
     const timerId: number = setTimeout(function runUnlessPaused() {
       if (window.areLongTimersPaused)
@@ -29,7 +33,17 @@ function wrapTimerFunctions(minDelayMs: number) {
     clearTimeout(postponedTimerIds.get(timerId));
   }
 
-  Object.assign(window, { setTimeout: setPausableTimeout, clearTimeout: clearPausableTimeout });
+  function setPausableInterval(callback: () => void, delayMs = 0) {
+    return setInterval(() => {
+      if (delayMs < minDelayMs || !window.areLongTimersPaused) callback();
+    }, delayMs);
+  }
+
+  Object.assign(window, {
+    setInterval: setPausableInterval,
+    setTimeout: setPausableTimeout,
+    clearTimeout: clearPausableTimeout,
+  });
 }
 
 /**
@@ -40,7 +54,7 @@ export async function installLongTimerControl(page: Page) {
   await page.addInitScript(wrapTimerFunctions, MIN_DELAY_MS);
 }
 
-/** While `isPaused`, no toast expires and no request times out. */
+/** While `isPaused`, no toast expires, no request times out and no query polls. */
 export async function setLongTimersPaused(page: Page, isPaused: boolean) {
   await page.evaluate((value) => (window.areLongTimersPaused = value), isPaused);
 }

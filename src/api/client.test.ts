@@ -72,7 +72,7 @@ it("times out after 10 seconds, which is never a missing record", async () => {
   expect(isNotFoundError(await errorPromise)).toBe(false);
 });
 
-it("gives an upload longer", async () => {
+it("gives an upload a longer timeout", async () => {
   const onError = jest.fn();
   createClient(neverRespond)
     .api.upload("post", "/products", { form: new FormData() })

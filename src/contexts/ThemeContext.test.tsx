@@ -1,6 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, renderHook, waitFor } from "@testing-library/react-native";
 
+import { storageKeys } from "@offline/storageKeys";
+
 import { AppearanceProvider, useAppearance, useTheme } from "./ThemeContext";
 
 async function renderTheme() {
@@ -22,7 +24,7 @@ it("keeps the override after a restart", async () => {
 });
 
 it("follows the system when the stored value is corrupt", async () => {
-  await AsyncStorage.setItem("appearance", "{");
+  await AsyncStorage.setItem(storageKeys.appearance, "{");
 
   const { result } = await renderTheme();
 

@@ -247,7 +247,7 @@ describe("repeated answers of 500", () => {
 });
 
 describe("storage", () => {
-  async function leaveUnsentWrites(names: string[]) {
+  async function storeUnsentWrites(names: string[]) {
     const environment = createEnvironment();
     const queue = await environment.startQueue();
     environment.failures.set(names[0]!, NETWORK_ERROR);
@@ -258,7 +258,7 @@ describe("storage", () => {
   }
 
   it("sends stored writes in order after a restart, and only once", async () => {
-    const { startQueue, savedNames } = await leaveUnsentWrites(["first", "second"]);
+    const { startQueue, savedNames } = await storeUnsentWrites(["first", "second"]);
 
     (await startQueue()).stop();
     await startQueue();
@@ -267,7 +267,7 @@ describe("storage", () => {
   });
 
   it("hides one account's writes from another", async () => {
-    const { startQueue, savedNames } = await leaveUnsentWrites(["first"]);
+    const { startQueue, savedNames } = await storeUnsentWrites(["first"]);
 
     const otherQueue = await startQueue("boris");
 
@@ -276,7 +276,7 @@ describe("storage", () => {
   });
 
   it("keeps a write's files until it is sent", async () => {
-    const { startQueue, deleteFile } = await leaveUnsentWrites(["first"]);
+    const { startQueue, deleteFile } = await storeUnsentWrites(["first"]);
     expect(deleteFile).not.toHaveBeenCalled();
 
     await startQueue();
@@ -285,7 +285,7 @@ describe("storage", () => {
   });
 
   it("removes every write and file on removeAll", async () => {
-    const { startQueue, failures, rows, deleteFile } = await leaveUnsentWrites(["first"]);
+    const { startQueue, failures, rows, deleteFile } = await storeUnsentWrites(["first"]);
     failures.set("first", NETWORK_ERROR);
 
     await (await startQueue()).removeAll();
@@ -306,7 +306,7 @@ describe("storage", () => {
   });
 
   it("does not send the next write until the last acknowledgement is stored", async () => {
-    const { startQueue, storage, savedNames } = await leaveUnsentWrites(["first", "second"]);
+    const { startQueue, storage, savedNames } = await storeUnsentWrites(["first", "second"]);
     jest.spyOn(storage, "setItem").mockRejectedValueOnce(new Error("Disk full"));
 
     await startQueue();
@@ -316,7 +316,7 @@ describe("storage", () => {
   });
 
   it("loads the writes later if the first reads fail", async () => {
-    const { startQueue, storage, savedNames } = await leaveUnsentWrites(["first"]);
+    const { startQueue, storage, savedNames } = await storeUnsentWrites(["first"]);
     const readError = new Error("Database locked");
     jest
       .spyOn(storage, "getAllKeys")
@@ -334,10 +334,10 @@ describe("storage", () => {
     ["of another version", (row: string) => row.replace('"version":1', '"version":99')],
     ["of an unknown type", (row: string) => row.replace("note.save", "note.burn")],
     ["an invalid payload", (row: string) => row.replace('"name"', '"title"')],
-  ])("reports a row that is %s, and sends the others", async (_damage, damageRow) => {
-    const { startQueue, rows, savedNames } = await leaveUnsentWrites(["first", "second"]);
+  ])("reports a row that is %s, and sends the others", async (_corruption, corruptRow) => {
+    const { startQueue, rows, savedNames } = await storeUnsentWrites(["first", "second"]);
     const [key, row] = [...rows][0]!;
-    rows.set(key, damageRow(row));
+    rows.set(key, corruptRow(row));
 
     const queue = await startQueue();
 

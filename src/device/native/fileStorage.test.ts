@@ -24,10 +24,16 @@ test("a file name resolves against the current document directory", async () => 
   expect(fileStorage.getFileUri(fileName)).toBe(Paths.join(Paths.document, fileName));
 });
 
-test("a deleted file cannot be read, and can be deleted again", async () => {
+test("a deleted file cannot be read", async () => {
   const fileName = await saveTemporaryPhoto();
-  await fileStorage.deleteFile(fileName);
   await fileStorage.deleteFile(fileName);
 
   await expect(fileStorage.readFile(fileName)).rejects.toThrow("does not exist");
+});
+
+test("deleting a file twice succeeds", async () => {
+  const fileName = await saveTemporaryPhoto();
+  await fileStorage.deleteFile(fileName);
+
+  await expect(fileStorage.deleteFile(fileName)).resolves.toBeUndefined();
 });

@@ -1,18 +1,17 @@
-import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { addDays, format, setDate, subMonths } from "date-fns";
 
 import { formatIsoDate } from "@utils/dates";
 
 import { SAMPLE_GTINS } from "../../../dev/api/sampleProducts";
+import { chooseRadio } from "../../../test/chooseRadio";
 import { pressButton } from "../../../test/pressButton";
-import { renderApp } from "../../../test/renderApp";
-
-type App = Awaited<ReturnType<typeof renderApp>>;
+import { renderApp, type RenderedApp, type RenderOptions } from "../../../test/renderApp";
 
 const gtin = SAMPLE_GTINS.yogurt;
 const COMPARISON_ROUTE = { name: "ComparePrices", params: { gtin } } as const;
 
-async function renderScreen(options: Parameters<typeof renderApp>[0] = {}) {
+async function renderScreen(options: RenderOptions = {}) {
   const app = await renderApp({
     account: "member",
     route: [COMPARISON_ROUTE, { name: "AddPrice", params: { gtin } }],
@@ -30,10 +29,10 @@ async function searchStores(text: string) {
 async function fillForm(amount: string, storeText = "fair", optionName = "Fairday") {
   fireEvent.changeText(screen.getByLabelText("Price"), amount);
   await searchStores(storeText);
-  await userEvent.press(await screen.findByRole("radio", { name: optionName }));
+  await chooseRadio(optionName);
 }
 
-async function savePrice({ api }: App) {
+async function savePrice({ api }: RenderedApp) {
   await pressButton("Save price");
   await waitFor(() => expect(api.getRequests("POST /prices")).toHaveLength(1));
   return api.getRequests("POST /prices")[0]?.body;
@@ -196,7 +195,7 @@ test("asks before discarding a typed price", async () => {
   expect(await screen.findByText("Discard changes?")).toBeOnTheScreen();
 });
 
-test("a price saved offline is listed in Pending changes with its currency", async () => {
+test("lists an offline price in Pending changes with its currency", async () => {
   const app = await renderScreen();
   await fillForm("89,90");
   await app.setOffline(true);

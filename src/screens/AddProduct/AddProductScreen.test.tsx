@@ -1,8 +1,10 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { SAMPLE_GTINS } from "../../../dev/api/sampleProducts";
+import { chooseRadio } from "../../../test/chooseRadio";
+import { fillField } from "../../../test/fillField";
 import { pressButton } from "../../../test/pressButton";
-import { renderApp } from "../../../test/renderApp";
+import { renderApp, type RenderedApp } from "../../../test/renderApp";
 
 const params = { gtin: SAMPLE_GTINS.unknown };
 
@@ -17,9 +19,9 @@ function renderForm() {
 }
 
 async function fillForm() {
-  await userEvent.paste(await screen.findByLabelText("Name"), " Rye bread ");
+  await fillField("Name", " Rye bread ");
   await pressButton(/^Category/);
-  await userEvent.press(await screen.findByRole("radio", { name: "Bakery" }));
+  await chooseRadio("Bakery");
 }
 
 async function takePhoto() {
@@ -27,7 +29,7 @@ async function takePhoto() {
   await pressButton("Take a photo");
 }
 
-function getSentFields(app: Awaited<ReturnType<typeof renderForm>>) {
+function getSentFields(app: RenderedApp) {
   const [request] = app.api.getRequests("POST /products");
   return Object.fromEntries(request?.form as FormData);
 }

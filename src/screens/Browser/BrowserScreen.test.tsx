@@ -30,7 +30,7 @@ test("loads the page again after a failure", async () => {
   expect(await screen.findByText(`Web page at ${PAGE_URL}`)).toBeOnTheScreen();
 });
 
-test("closes", async () => {
+test("returns to the previous screen on Close", async () => {
   await renderScreen("loaded");
 
   await pressButton("Close");

@@ -2,9 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createCard } from "../../../dev/api/cards";
 import { pressButton } from "../../../test/pressButton";
-import { renderApp } from "../../../test/renderApp";
-
-type RenderOptions = Parameters<typeof renderApp>[0];
+import { renderApp, type RenderOptions } from "../../../test/renderApp";
 
 async function openCard(options?: RenderOptions) {
   const app = await renderApp({ route: { name: "Wallet" }, account: "member", ...options });

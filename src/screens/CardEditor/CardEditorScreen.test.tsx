@@ -1,5 +1,7 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
+import { chooseRadio } from "../../../test/chooseRadio";
+import { fillField } from "../../../test/fillField";
 import { pressButton } from "../../../test/pressButton";
 import { renderApp } from "../../../test/renderApp";
 
@@ -20,12 +22,8 @@ async function openStoredCard() {
   return app;
 }
 
-async function chooseRadio(name: string) {
-  await userEvent.press(await screen.findByRole("radio", { name }));
-}
-
 async function fillCard(format: string, number: string) {
-  await userEvent.paste(await screen.findByLabelText("Store name"), "Fairday");
+  await fillField("Store name", "Fairday");
   await chooseRadio(format);
   await userEvent.paste(screen.getByLabelText("Card number"), number);
 }
@@ -90,7 +88,7 @@ it("replaces the error with a preview when the format changes to fit the number"
 
 it("completes the name of a known store", async () => {
   await openNewCard();
-  await userEvent.paste(await screen.findByLabelText("Store name"), "basket");
+  await fillField("Store name", "basket");
 
   await pressButton("Basket Lane");
 

@@ -3,10 +3,9 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { createPrice } from "../../../dev/api/prices";
 import { SAMPLE_GTINS } from "../../../dev/api/sampleProducts";
 import { SAMPLE_USERS } from "../../../dev/api/users";
+import { chooseRadio } from "../../../test/chooseRadio";
 import { pressButton } from "../../../test/pressButton";
-import { renderApp } from "../../../test/renderApp";
-
-type RenderOptions = Parameters<typeof renderApp>[0];
+import { renderApp, type RenderOptions } from "../../../test/renderApp";
 
 const PRICES_ROUTE = "GET /products/{gtin}/prices";
 const gtin = SAMPLE_GTINS.yogurt;
@@ -84,7 +83,7 @@ describe("the list", () => {
     await findPriceRow("Greenmart");
 
     await pressButton("Change region");
-    await userEvent.press(await screen.findByRole("radio", { name: "Yekaterinburg" }));
+    await chooseRadio("Yekaterinburg");
 
     expect(await screen.findByText("No prices in Yekaterinburg yet")).toBeOnTheScreen();
     expect(screen.queryByText(/Average/)).toBeNull();

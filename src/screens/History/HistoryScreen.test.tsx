@@ -1,13 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { storageKeys } from "@offline/storageKeys";
+
 import { SAMPLE_GTINS } from "../../../dev/api/sampleProducts";
 import { pressButton } from "../../../test/pressButton";
-import { renderApp } from "../../../test/renderApp";
+import { renderApp, type RenderedApp } from "../../../test/renderApp";
 
-type App = Awaited<ReturnType<typeof renderApp>>;
-
-async function viewProduct(app: App, gtin: string, expectedText: string) {
+async function viewProduct(app: RenderedApp, gtin: string, expectedText: string) {
   await app.restart({ name: "Product", params: { gtin } });
   await screen.findByText(expectedText);
 }
@@ -82,7 +82,7 @@ it("clears after a confirmation, and stays empty after a restart", async () => {
 it("starts empty when the stored list is corrupt", async () => {
   await renderApp({
     route: { name: "History" },
-    prepare: () => AsyncStorage.setItem("history", "[{"),
+    prepare: () => AsyncStorage.setItem(storageKeys.history, "[{"),
   });
 
   expect(await screen.findByText("Nothing here yet")).toBeOnTheScreen();

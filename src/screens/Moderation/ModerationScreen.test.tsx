@@ -1,17 +1,14 @@
-import { act, screen, userEvent, waitFor, within } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
+import { findCard } from "../../../test/findCard";
 import { pressButton } from "../../../test/pressButton";
-import { renderApp } from "../../../test/renderApp";
+import { renderApp, type RenderOptions } from "../../../test/renderApp";
 
 const PRICE_CARD = /^Price · 10× the average/;
 const REVIEW_CARD = /^Review · 3 reports/;
 
-function renderModeration(options?: Parameters<typeof renderApp>[0]) {
+function renderModeration(options?: RenderOptions) {
   return renderApp({ route: { name: "Moderation" }, account: "moderator", ...options });
-}
-
-async function findCard(label: RegExp) {
-  return within(await screen.findByLabelText(label));
 }
 
 async function pressCardButton(label: RegExp, name: string) {

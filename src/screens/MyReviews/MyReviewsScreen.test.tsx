@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { SAMPLE_GTINS } from "../../../dev/api/sampleProducts";
+import { chooseRadio } from "../../../test/chooseRadio";
 import { pressButton } from "../../../test/pressButton";
 import { renderApp } from "../../../test/renderApp";
 
@@ -51,7 +52,7 @@ it("shows a queued review even when the list cannot be loaded", async () => {
     account: "member",
     prepare: ({ faults }) => faults.add({ kind: "status", status: 500, route: "GET /me/reviews" }),
   });
-  await userEvent.press(await screen.findByRole("radio", { name: "3 stars" }));
+  await chooseRadio("3 stars");
   await app.setOffline(true);
 
   await pressButton("Save review");

@@ -1,5 +1,7 @@
-import { screen, userEvent, within } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 
+import { fillField } from "../../../test/fillField";
+import { findCard } from "../../../test/findCard";
 import { pressButton } from "../../../test/pressButton";
 import { renderApp } from "../../../test/renderApp";
 
@@ -13,14 +15,14 @@ async function openOffers() {
 }
 
 async function pressOfferButton(name: string) {
-  const offerCard = within(await screen.findByLabelText(STORED_TITLE));
+  const offerCard = await findCard(STORED_TITLE);
   await userEvent.press(offerCard.getByRole("button", { name }));
   return offerCard;
 }
 
 async function fillNewOffer() {
   await pressButton("New offer");
-  await userEvent.paste(await screen.findByLabelText("Store name"), "Fairday");
+  await fillField("Store name", "Fairday");
   await userEvent.paste(screen.getByLabelText("Offer"), "Tea at half price");
 }
 

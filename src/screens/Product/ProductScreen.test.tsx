@@ -4,16 +4,11 @@ import type { Product } from "@api/queries/products";
 
 import type { MemoryApi } from "../../../dev/api/createMemoryApi";
 import { SAMPLE_GTINS } from "../../../dev/api/sampleProducts";
+import { chooseRadio } from "../../../test/chooseRadio";
 import { pressButton } from "../../../test/pressButton";
-import { renderApp } from "../../../test/renderApp";
+import { renderProduct } from "../../../test/renderProduct";
 
 const YOGURT_NAME = "Blueberry yogurt 2.5%, 290 g";
-
-type RenderOptions = Parameters<typeof renderApp>[0];
-
-function renderProduct(gtin: string, options?: RenderOptions) {
-  return renderApp({ route: { name: "Product", params: { gtin } }, ...options });
-}
 
 function updateYogurt(api: MemoryApi, fields: Partial<Product>) {
   api.records.products = api.records.products.map((product) =>
@@ -27,7 +22,7 @@ function renderYogurt(fields: Partial<Product> = {}) {
 
 async function chooseRegion(name: string) {
   await pressButton(/^Change region/);
-  await userEvent.press(await screen.findByRole("radio", { name }));
+  await chooseRadio(name);
 }
 
 describe("loading", () => {

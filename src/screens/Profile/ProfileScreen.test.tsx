@@ -1,10 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { SAMPLE_USERS } from "../../../dev/api/users";
 import { renameAccount } from "../../../test/accountSteps";
+import { chooseRadio } from "../../../test/chooseRadio";
+import { fillField } from "../../../test/fillField";
 import { pressButton } from "../../../test/pressButton";
-import { renderApp } from "../../../test/renderApp";
+import { renderApp, type RenderedApp } from "../../../test/renderApp";
 
 const route = { name: "Profile" } as const;
 
@@ -64,10 +66,10 @@ it("offers Retry when the profile cannot be loaded", async () => {
 });
 
 describe("home region", () => {
-  async function chooseOtherRegion(app: Awaited<ReturnType<typeof renderApp>>) {
+  async function chooseOtherRegion(app: RenderedApp) {
     const region = app.api.records.regions[1]!;
     await pressButton("Home region, Moscow");
-    await userEvent.press(await screen.findByRole("radio", { name: region.name }));
+    await chooseRadio(region.name);
     await screen.findByRole("button", { name: `Home region, ${region.name}` });
     return region;
   }
@@ -95,7 +97,7 @@ describe("home region", () => {
 it("remembers the appearance", async () => {
   const app = await renderApp({ route });
   await pressButton("Appearance, System");
-  await userEvent.press(await screen.findByRole("radio", { name: "Dark" }));
+  await chooseRadio("Dark");
 
   await app.restart(route);
 
@@ -106,7 +108,7 @@ describe("closing the display name sheet after typing", () => {
   async function typeNameAndClose() {
     await renderApp({ route, account: "member" });
     await pressButton("Edit display name");
-    await userEvent.paste(await screen.findByLabelText("Display name"), "Anya");
+    await fillField("Display name", "Anya");
     fireEvent(screen.getByLabelText("Your name"), "accessibilityEscape");
   }
 

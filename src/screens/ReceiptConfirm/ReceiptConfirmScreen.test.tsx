@@ -1,13 +1,12 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { FETCH_POLL_INTERVAL_MS } from "@api/queries/receipts";
 
+import { fillField } from "../../../test/fillField";
 import { pressButton } from "../../../test/pressButton";
-import { renderApp } from "../../../test/renderApp";
+import { renderApp, type RenderedApp } from "../../../test/renderApp";
 
 const QR_CODE = "t=20240105T1230&s=1234.50&fn=9287440300000001&i=12345&fp=1234567890&n=1";
-
-type App = Awaited<ReturnType<typeof renderApp>>;
 
 async function scanReceipt(qrCode = QR_CODE) {
   const app = await renderApp({ account: "member" });
@@ -16,14 +15,14 @@ async function scanReceipt(qrCode = QR_CODE) {
   return app;
 }
 
-async function scanAgain(app: App, qrCode = QR_CODE) {
+async function rescanReceipt(app: RenderedApp, qrCode = QR_CODE) {
   await app.restart();
   await app.scanCode(qrCode, "qr-code");
 }
 
 async function typeStoreName(storeName: string) {
   await pressButton("Store not known yet, edit store");
-  await userEvent.paste(await screen.findByLabelText("Store name"), storeName);
+  await fillField("Store name", storeName);
   await pressButton("Save name");
 }
 
@@ -94,7 +93,7 @@ test("a duplicate that is still queued opens the queued receipt", async () => {
   await pressButton("Save");
   await screen.findByText("Pending");
 
-  await scanAgain(app);
+  await rescanReceipt(app);
 
   expect(await screen.findByRole("button", { name: "Delete receipt" })).toBeOnTheScreen();
   expect(screen.getByText("Pending")).toBeOnTheScreen();
@@ -107,7 +106,7 @@ test("a duplicate is found in the cache while offline", async () => {
   await waitFor(() => expect(screen.queryByText("Pending")).toBeNull());
   await app.setOffline(true);
 
-  await scanAgain(app);
+  await rescanReceipt(app);
 
   expect(await screen.findByText("You already have this receipt")).toBeOnTheScreen();
 });
@@ -118,7 +117,7 @@ test("a cached receipt that another phone deleted can be saved again", async () 
   await screen.findByText("Bananas");
   app.api.records.receipts.shift();
 
-  await scanAgain(app);
+  await rescanReceipt(app);
   await pressButton("Save");
 
   await waitFor(() => expect(app.api.getRequests("POST /receipts")).toHaveLength(2));

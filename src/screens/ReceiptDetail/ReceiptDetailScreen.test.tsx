@@ -1,6 +1,8 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { SAMPLE_RECEIPT_IDS } from "../../../dev/api/sampleReceipts";
+import { chooseRadio } from "../../../test/chooseRadio";
+import { fillField } from "../../../test/fillField";
 import { pressButton } from "../../../test/pressButton";
 import { renderApp } from "../../../test/renderApp";
 
@@ -19,7 +21,7 @@ test("a category changed offline shows at once and is sent later", async () => {
   await app.setOffline(true);
 
   await pressButton(/change the category of Bananas$/);
-  await userEvent.press(await screen.findByRole("radio", { name: "Baby" }));
+  await chooseRadio("Baby");
 
   expect(await screen.findByLabelText("Baby, change the category of Bananas")).toBeOnTheScreen();
   await app.setOffline(false);
@@ -34,7 +36,7 @@ test("the store is renamed", async () => {
   const app = await openReceipt();
 
   await pressButton("Greenmart, edit store");
-  await userEvent.paste(await screen.findByLabelText("Store name"), "Fairday");
+  await fillField("Store name", "Fairday");
   await pressButton("Save name");
 
   expect(await screen.findByText("Fairday")).toBeOnTheScreen();

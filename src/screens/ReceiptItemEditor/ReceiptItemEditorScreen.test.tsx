@@ -1,15 +1,10 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { SAMPLE_GTINS } from "../../../dev/api/sampleProducts";
 import { SAMPLE_RECEIPT_IDS } from "../../../dev/api/sampleReceipts";
+import { fillField } from "../../../test/fillField";
 import { pressButton } from "../../../test/pressButton";
-import { renderApp } from "../../../test/renderApp";
-
-type App = Awaited<ReturnType<typeof renderApp>>;
-
-async function fillField(label: string | RegExp, text: string) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}
+import { renderApp, type RenderedApp } from "../../../test/renderApp";
 
 async function openEditor(receiptId: string, buttonName: string | RegExp) {
   const route = { name: "ReceiptDetail", params: { receiptId } } as const;
@@ -21,7 +16,7 @@ async function openEditor(receiptId: string, buttonName: string | RegExp) {
 const openNewItem = () => openEditor(SAMPLE_RECEIPT_IDS.fetchFailed, "Enter by hand");
 const openItem = (name: RegExp) => openEditor(SAMPLE_RECEIPT_IDS.itemized, name);
 
-async function saveAndGetChanges(app: App) {
+async function saveAndGetChanges(app: RenderedApp) {
   await pressButton("Save item");
   const getRequests = () => app.api.getRequests("PATCH /receipts/{id}/items/{itemId}");
   await waitFor(() => expect(getRequests()).toHaveLength(1));
@@ -75,7 +70,7 @@ test("an edit sends only the changed field", async () => {
   expect(await saveAndGetChanges(app)).toEqual({ sumMinor: 15000 });
 });
 
-test("a picked product is linked and decides the category", async () => {
+test("a picked product is linked, leaving the category to the server", async () => {
   const app = await openItem(/^Bananas/);
 
   await pressButton("Product, Not linked");

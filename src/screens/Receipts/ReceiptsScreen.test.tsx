@@ -28,11 +28,21 @@ test("invites a member without receipts to scan one", async () => {
   expect(await screen.findByText("No receipts yet")).toBeOnTheScreen();
 });
 
-test("shows the shares, the comparison and the refunds of the month", async () => {
+test("shows a category's amount and share", async () => {
   await openReceipts();
 
   expect(screen.getByRole("button", { name: "Meat & fish, 1,190.35 ₽, 52%" })).toBeOnTheScreen();
+});
+
+test("compares the month with the previous one", async () => {
+  await openReceipts();
+
   expect(screen.getByText(/^8% less than by/)).toBeOnTheScreen();
+});
+
+test("shows the month's refunds and its net total", async () => {
+  await openReceipts();
+
   expect(screen.getByText("Refunds −349.00 ₽")).toBeOnTheScreen();
   expect(screen.getByText("Net 1,937.90 ₽")).toBeOnTheScreen();
 });
@@ -56,7 +66,7 @@ test("shows the month offline although its tab was never opened", async () => {
 describe("when the app resumes on a later date", () => {
   afterEach(() => jest.useRealTimers());
 
-  async function resumeOn(date: Date) {
+  async function resumeAppOn(date: Date) {
     fakeDate(new Date(2027, 0, 30, 20));
     const app = await openReceipts();
     jest.setSystemTime(date);
@@ -64,13 +74,13 @@ describe("when the app resumes on a later date", () => {
   }
 
   test("no longer dates yesterday's receipt today", async () => {
-    await resumeOn(new Date(2027, 0, 31, 8));
+    await resumeAppOn(new Date(2027, 0, 31, 8));
 
     expect(await screen.findByText(/^Yesterday, 12:30/)).toBeOnTheScreen();
   });
 
   test("moves on to the new month", async () => {
-    await resumeOn(new Date(2027, 1, 1, 8));
+    await resumeAppOn(new Date(2027, 1, 1, 8));
 
     expect(await screen.findByText("February 2027")).toBeOnTheScreen();
   });

@@ -2,9 +2,9 @@ import { screen, userEvent, waitFor, within } from "@testing-library/react-nativ
 
 import { SAMPLE_GTINS } from "../../../dev/api/sampleProducts";
 import { pressButton } from "../../../test/pressButton";
-import { renderApp } from "../../../test/renderApp";
+import { renderApp, type RenderOptions } from "../../../test/renderApp";
 
-async function openEditor(gtin: string, options?: Parameters<typeof renderApp>[0]) {
+async function openEditor(gtin: string, options?: RenderOptions) {
   const route = { name: "Product", params: { gtin } } as const;
   const app = await renderApp({ route, account: "member", ...options });
   await pressButton(/^(Rate & review|Edit review)$/);
@@ -74,11 +74,16 @@ it("counts an emoji as one character", async () => {
   expect(await screen.findByText("Review saved")).toBeOnTheScreen();
 });
 
-it("starts from the member's review, and says that editing does not unhide it", async () => {
+it("starts from the member's review", async () => {
   await openEditor(SAMPLE_GTINS.oatMilk);
 
   expect(getTextField()).toHaveDisplayValue(/my cousin's shop/);
   expect(screen.getByRole("radio", { name: "2 stars" })).toBeChecked();
+});
+
+it("says that editing does not unhide a hidden review", async () => {
+  await openEditor(SAMPLE_GTINS.oatMilk);
+
   expect(screen.getByText(/even if you edit it/)).toBeOnTheScreen();
 });
 

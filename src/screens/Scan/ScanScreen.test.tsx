@@ -3,8 +3,9 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import type { ScannedCode } from "@device/types";
 
 import { SAMPLE_GTINS } from "../../../dev/api/sampleProducts";
+import { fillField } from "../../../test/fillField";
 import { pressButton } from "../../../test/pressButton";
-import { renderApp } from "../../../test/renderApp";
+import { renderApp, type RenderedApp, type RenderOptions } from "../../../test/renderApp";
 
 const YOGURT: ScannedCode = { payload: SAMPLE_GTINS.yogurt, symbology: "ean-13" };
 const SAUSAGES: ScannedCode = { payload: SAMPLE_GTINS.sausages, symbology: "ean-13" };
@@ -12,15 +13,13 @@ const ADVERTISING_QR: ScannedCode = { payload: "https://example.com", symbology:
 const RECEIPT_PAYLOAD = "t=20240105T1230&s=1234.50&fn=9287440300000001&i=12345&fp=1234567890&n=1";
 const HINT = "Point at a barcode or a receipt QR code";
 
-type App = Awaited<ReturnType<typeof renderApp>>;
-
-async function renderViewfinder(options?: Parameters<typeof renderApp>[0]) {
+async function renderViewfinder(options?: RenderOptions) {
   const app = await renderApp(options);
   await waitFor(() => expect(app.phone.getState().isCameraActive).toBe(true));
   return app;
 }
 
-async function showFrames(app: App, frames: ScannedCode[][]) {
+async function showFrames(app: RenderedApp, frames: ScannedCode[][]) {
   await act(async () => frames.forEach(app.phone.showFrame));
 }
 
@@ -28,7 +27,7 @@ const findYogurt = () => screen.findByRole("heading", { name: /^Blueberry yogurt
 const getTorchSwitch = () => screen.getByRole("switch", { name: "Torch" });
 
 async function typeCode(text: string) {
-  await userEvent.paste(await screen.findByLabelText("Barcode number"), text);
+  await fillField("Barcode number", text);
   await pressButton("Find");
 }
 
@@ -208,14 +207,23 @@ describe("camera access", () => {
     expect(await screen.findByText(HINT)).toBeOnTheScreen();
   });
 
-  test("a denied permission offers Settings, and the viewfinder returns once it is granted", async () => {
+  test("a denied permission offers Settings", async () => {
     const { phone } = await renderApp({
       prepare: ({ phone }) => phone.setState({ cameraPermission: "denied" }),
     });
     await pressButton("Settings");
+
     expect(phone.getState().settingsOpenCount).toBe(1);
+  });
+
+  test("the viewfinder returns once a denied permission is granted", async () => {
+    const { phone } = await renderApp({
+      prepare: ({ phone }) => phone.setState({ cameraPermission: "denied" }),
+    });
+    await screen.findByText("The camera is off");
 
     await act(async () => phone.setState({ cameraPermission: "granted" }));
+
     expect(screen.getByText(HINT)).toBeOnTheScreen();
   });
 

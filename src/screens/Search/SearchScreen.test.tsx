@@ -1,10 +1,11 @@
 import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { createProduct, SAMPLE_GTINS } from "../../../dev/api/sampleProducts";
+import { chooseRadio } from "../../../test/chooseRadio";
 import { pressButton } from "../../../test/pressButton";
-import { renderApp } from "../../../test/renderApp";
+import { renderApp, type RenderOptions } from "../../../test/renderApp";
 
-function renderSearch(options?: Parameters<typeof renderApp>[0]) {
+function renderSearch(options?: RenderOptions) {
   return renderApp({ route: { name: "Search" }, ...options });
 }
 
@@ -54,7 +55,7 @@ it("lists an opened result as recent once the field is empty", async () => {
 it("browses a category without text", async () => {
   await renderSearch();
 
-  await userEvent.press(await screen.findByRole("radio", { name: "Household" }));
+  await chooseRadio("Household");
 
   expect(await screen.findByText("Dish gel, lemon, 500 ml")).toBeOnTheScreen();
   expect(screen.queryByText("Kefir 1%, 900 ml")).toBeNull();

@@ -1,12 +1,10 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { createProduct, SAMPLE_GTINS } from "../../../../dev/api/sampleProducts";
+import { chooseRadio } from "../../../../test/chooseRadio";
+import { fillField } from "../../../../test/fillField";
 import { pressButton } from "../../../../test/pressButton";
-import { renderApp } from "../../../../test/renderApp";
-
-function renderProduct(gtin: string, options?: Parameters<typeof renderApp>[0]) {
-  return renderApp({ route: { name: "Product", params: { gtin } }, ...options });
-}
+import { renderProduct } from "../../../../test/renderProduct";
 
 it("shows the code and offers to add the product", async () => {
   await renderProduct(SAMPLE_GTINS.unknown);
@@ -80,9 +78,9 @@ it("shows a submission that is still in the write queue", async () => {
   await pressButton("Add product");
   await app.setOffline(true);
 
-  await userEvent.paste(await screen.findByLabelText("Name"), "Rye bread");
+  await fillField("Name", "Rye bread");
   await pressButton(/^Category/);
-  await userEvent.press(await screen.findByRole("radio", { name: "Bakery" }));
+  await chooseRadio("Bakery");
   await pressButton("Send for review");
 
   expect(await screen.findByText("Waiting to be sent")).toBeOnTheScreen();

@@ -1,19 +1,12 @@
-import { screen, waitFor, within } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { SAMPLE_GTINS } from "../../../../dev/api/sampleProducts";
+import { findCard } from "../../../../test/findCard";
 import { pressButton } from "../../../../test/pressButton";
-import { renderApp } from "../../../../test/renderApp";
-
-function renderProduct(gtin: string, options?: Parameters<typeof renderApp>[0]) {
-  return renderApp({ route: { name: "Product", params: { gtin } }, account: "member", ...options });
-}
-
-async function findCard(label: string) {
-  return within(await screen.findByLabelText(label));
-}
+import { renderProduct } from "../../../../test/renderProduct";
 
 it("marks an expert's review", async () => {
-  await renderProduct(SAMPLE_GTINS.yogurt);
+  await renderProduct(SAMPLE_GTINS.yogurt, { account: "member" });
 
   expect((await findCard("Review by Marina K.")).getByText("Expert")).toBeOnTheScreen();
   expect((await findCard("Review by Oleg")).queryByText("Expert")).toBeNull();
@@ -21,7 +14,6 @@ it("marks an expert's review", async () => {
 
 it("shows an anonymised review as a former member's, also to a guest", async () => {
   await renderProduct(SAMPLE_GTINS.yogurt, {
-    account: undefined,
     prepare: ({ api }) => {
       api.records.reviews = api.records.reviews.filter(({ author }) => author === null);
     },
@@ -32,7 +24,7 @@ it("shows an anonymised review as a former member's, also to a guest", async () 
 });
 
 it("shows a thanks at once, as pending, and counts it once after it is sent", async () => {
-  const app = await renderProduct(SAMPLE_GTINS.yogurt);
+  const app = await renderProduct(SAMPLE_GTINS.yogurt, { account: "member" });
   const card = await findCard("Review by Oleg");
   await app.setOffline(true);
 
@@ -46,7 +38,7 @@ it("shows a thanks at once, as pending, and counts it once after it is sent", as
 });
 
 it("asks a guest to sign in before thanking", async () => {
-  await renderProduct(SAMPLE_GTINS.yogurt, { account: undefined });
+  await renderProduct(SAMPLE_GTINS.yogurt);
 
   await pressButton(/^Thank Oleg/);
 
@@ -54,7 +46,7 @@ it("asks a guest to sign in before thanking", async () => {
 });
 
 it("reports a review with the chosen reason, once", async () => {
-  const app = await renderProduct(SAMPLE_GTINS.yogurt);
+  const app = await renderProduct(SAMPLE_GTINS.yogurt, { account: "member" });
 
   await pressButton("Options for the review by Oleg");
   await pressButton("Report review");
@@ -82,7 +74,7 @@ it("lets a moderator hide a review that nobody has reported", async () => {
 });
 
 it("lists the member's own review once, without a Thank button", async () => {
-  await renderProduct(SAMPLE_GTINS.milk);
+  await renderProduct(SAMPLE_GTINS.milk, { account: "member" });
 
   const card = await findCard("Your review");
 
@@ -95,13 +87,13 @@ it.each([
   [SAMPLE_GTINS.sausages, "Reported, waiting for a moderator"],
   [SAMPLE_GTINS.oatMilk, "Hidden by a moderator"],
 ])("shows the author the status of their review of %s", async (gtin, status) => {
-  await renderProduct(gtin);
+  await renderProduct(gtin, { account: "member" });
 
   expect((await findCard("Your review")).getByText(status)).toBeOnTheScreen();
 });
 
 it("removes a review that was deleted offline", async () => {
-  const app = await renderProduct(SAMPLE_GTINS.milk);
+  const app = await renderProduct(SAMPLE_GTINS.milk, { account: "member" });
   await findCard("Your review");
   await app.setOffline(true);
 
@@ -113,7 +105,7 @@ it("removes a review that was deleted offline", async () => {
 });
 
 it("expands a long review", async () => {
-  await renderProduct(SAMPLE_GTINS.yogurt);
+  await renderProduct(SAMPLE_GTINS.yogurt, { account: "member" });
 
   await pressButton("Read more");
 

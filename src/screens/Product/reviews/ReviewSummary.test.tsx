@@ -2,11 +2,7 @@ import { screen, userEvent } from "@testing-library/react-native";
 
 import { SAMPLE_GTINS } from "../../../../dev/api/sampleProducts";
 import { pressButton } from "../../../../test/pressButton";
-import { renderApp } from "../../../../test/renderApp";
-
-function renderProduct(gtin: string, options?: Parameters<typeof renderApp>[0]) {
-  return renderApp({ route: { name: "Product", params: { gtin } }, ...options });
-}
+import { renderProduct } from "../../../../test/renderProduct";
 
 it("shows the number of reviews for each star", async () => {
   await renderProduct(SAMPLE_GTINS.yogurt);

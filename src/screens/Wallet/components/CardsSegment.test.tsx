@@ -3,10 +3,9 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { createCard } from "../../../../dev/api/cards";
 import { SAMPLE_USERS } from "../../../../dev/api/users";
 import { enterCode, requestCode } from "../../../../test/accountSteps";
+import { fillField } from "../../../../test/fillField";
 import { pressButton } from "../../../../test/pressButton";
-import { renderApp } from "../../../../test/renderApp";
-
-type RenderOptions = Parameters<typeof renderApp>[0];
+import { renderApp, type RenderOptions } from "../../../../test/renderApp";
 
 function openWallet(options?: RenderOptions) {
   return renderApp({ route: { name: "Wallet" }, account: "member", ...options });
@@ -68,7 +67,7 @@ it("has no filter for a few cards", async () => {
 it.each(["ПЯТЕР", "777"])("filters many cards by %j", async (filterText) => {
   await openLargeWallet();
 
-  await userEvent.paste(await screen.findByLabelText("Filter cards"), filterText);
+  await fillField("Filter cards", filterText);
 
   const tiles = await findTiles();
   expect(tiles).toHaveLength(1);
@@ -77,7 +76,7 @@ it.each(["ПЯТЕР", "777"])("filters many cards by %j", async (filterText) =>
 
 it("clears a filter that matches nothing", async () => {
   await openLargeWallet();
-  await userEvent.paste(await screen.findByLabelText("Filter cards"), "bakery");
+  await fillField("Filter cards", "bakery");
 
   await pressButton("Show all cards");
 

@@ -1,13 +1,13 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { addDays } from "date-fns";
 
 import { createOffer } from "../../../../dev/api/offers";
 import { SAMPLE_USERS } from "../../../../dev/api/users";
 import { enterCode, requestCode } from "../../../../test/accountSteps";
+import { chooseRadio } from "../../../../test/chooseRadio";
+import { fakeDate } from "../../../../test/fakeDate";
 import { pressButton } from "../../../../test/pressButton";
-import { renderApp } from "../../../../test/renderApp";
-
-type RenderOptions = Parameters<typeof renderApp>[0];
+import { renderApp, type RenderOptions } from "../../../../test/renderApp";
 
 const COUPONS = { name: "Wallet", params: { segment: "coupons" } } as const;
 
@@ -16,26 +16,6 @@ const openCoupons = (options?: RenderOptions) => renderApp({ route: COUPONS, ...
 async function listStoreHeadings() {
   const headings = await screen.findAllByRole("heading", { name: /Greenmart|Cornerly/ });
   return headings.map(({ props }) => props.children);
-}
-
-/** Leaves the timers real, since the running app already holds some. */
-function setPhoneTime(now: Date) {
-  jest.useFakeTimers({
-    now,
-    doNotFake: [
-      "cancelAnimationFrame",
-      "clearImmediate",
-      "clearInterval",
-      "clearTimeout",
-      "nextTick",
-      "performance",
-      "queueMicrotask",
-      "requestAnimationFrame",
-      "setImmediate",
-      "setInterval",
-      "setTimeout",
-    ],
-  });
 }
 
 afterEach(() => jest.useRealTimers());
@@ -77,7 +57,7 @@ it("shows a cached offer on its last day, and not on the next", async () => {
   await app.setOffline(true);
   await app.setAppState("background");
 
-  setPhoneTime(addDays(new Date(), 1));
+  fakeDate(addDays(new Date(), 1));
   await app.setAppState("active");
 
   expect(screen.queryByText("Last chance")).toBeNull();
@@ -90,7 +70,7 @@ it("filters by saved coupons, including one saved offline", async () => {
   await app.setOffline(true);
 
   await pressButton(/^Save: 300/);
-  await userEvent.press(await screen.findByRole("radio", { name: "Saved · 2" }));
+  await chooseRadio("Saved · 2");
 
   expect(screen.getByText("HELLO300")).toBeOnTheScreen();
   expect(screen.getByText("Pending")).toBeOnTheScreen();
