@@ -1,19 +1,23 @@
 """The SQLAlchemy extension, the declarative base and transaction hooks."""
 
+import time
 from collections.abc import Callable
 from datetime import UTC, datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 
+import psycopg
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import DateTime, Enum, MetaData, Text, event
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DisconnectionError, OperationalError
 from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from tillfinch.config import Settings
 
 CONNECT_TIMEOUT_SECONDS = 3
+MAX_UNCHECKED_IDLE_SECONDS = 1
 
 GtinColumn = Text(collation="C")
 
@@ -44,6 +48,23 @@ class Base(DeclarativeBase):
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 
 
+def _record_checkin_time(connection: object, entry: ConnectionPoolEntry) -> None:
+    entry.info["checkin_time"] = time.monotonic()
+
+
+def _ping_if_idle(
+    connection: psycopg.Connection, entry: ConnectionPoolEntry, proxy: object
+) -> None:
+    """Replace a connection that died while idle. `pool_pre_ping` would also ping busy ones."""
+    now = time.monotonic()
+    if now - entry.info.get("checkin_time", now) > MAX_UNCHECKED_IDLE_SECONDS:
+        try:
+            connection.execute("SELECT 1")
+            connection.rollback()
+        except psycopg.Error as error:
+            raise DisconnectionError from error
+
+
 def register_database(app: Flask, settings: Settings, statement_timeout_seconds: int) -> None:
     """A `statement_timeout_seconds` of 0 lets imports and tasks run for as long as they need."""
     timeout_ms = statement_timeout_seconds * 1000
@@ -51,7 +72,6 @@ def register_database(app: Flask, settings: Settings, statement_timeout_seconds:
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "pool_size": settings.database_pool_size,
         "pool_timeout": CONNECT_TIMEOUT_SECONDS,
-        "pool_pre_ping": True,
         "hide_parameters": True,
         "connect_args": {
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
@@ -61,6 +81,9 @@ def register_database(app: Flask, settings: Settings, statement_timeout_seconds:
         },
     }
     db.init_app(app)
+    with app.app_context():
+        event.listen(db.engine, "checkin", _record_checkin_time)
+        event.listen(db.engine, "checkout", _ping_if_idle)
 
 
 def require_database(app: Flask) -> None:

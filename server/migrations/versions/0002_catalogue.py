@@ -49,6 +49,7 @@ def create_products() -> None:
         "ix_products_product_type_popularity",
         "products",
         ["product_type", "popularity"],
+        postgresql_include=["id", "max_hazard"],
         postgresql_where="product_type IS NOT NULL AND max_hazard IS NOT NULL",
     )
     op.create_index(

@@ -2,6 +2,7 @@
 
 import subprocess
 import sys
+import time
 from contextlib import contextmanager
 from types import SimpleNamespace
 from urllib.parse import urlsplit
@@ -16,6 +17,7 @@ from dev.processes import build_environment, run_gunicorn, run_redis, wait_until
 from tests.factories import ProductFactory
 from tests.system.tcp_proxy import TcpProxy
 from tillfinch.auth.tokens import issue_token
+from tillfinch.database import MAX_UNCHECKED_IDLE_SECONDS
 
 # The app's own timeout: an answer that takes longer never reaches the user.
 CLIENT_TIMEOUT_SECONDS = 10
@@ -76,6 +78,14 @@ def test_postgres_outage_gives_503_and_recovers(deployment, api):
         response = api.get("/me")
 
     assert (response.status_code, response.json()["error"]["code"]) == (503, "unavailable")
+    assert api.get("/me").status_code == 200
+
+
+def test_connection_that_died_while_idle_is_replaced_unnoticed(deployment, api):
+    api.get("/me")
+    with cut_connection(deployment.postgres):
+        time.sleep(MAX_UNCHECKED_IDLE_SECONDS)
+
     assert api.get("/me").status_code == 200
 
 

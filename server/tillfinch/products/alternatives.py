@@ -22,8 +22,9 @@ SCANNED_PRODUCT_LIMIT = 500
 COMPARED_PRODUCT_LIMIT = 40
 MAX_HAZARD = 3
 
+# The nested limits keep the work in two indexes: only the compared products' rows are read.
 _BEST_KNOWN = (
-    select(Product.id, Product.popularity)
+    select(Product.id, Product.popularity, Product.max_hazard)
     .where(Product.product_type == bindparam("product_type"), Product.max_hazard.is_not(None))
     .order_by(Product.popularity.desc())
     .limit(SCANNED_PRODUCT_LIMIT)
@@ -31,21 +32,20 @@ _BEST_KNOWN = (
 )
 _HAS_PRICE = exists().where(
     PriceEntry.gtin == _BEST_KNOWN.c.id,
-    IS_VISIBLE,
     PriceEntry.region_id == bindparam("region"),
     PriceEntry.observed_at >= bindparam("window_start"),
+    IS_VISIBLE,
 )
-_SELECT_CANDIDATES = (
-    select(Product)
-    .join(_BEST_KNOWN, _BEST_KNOWN.c.id == Product.id)
-    .where(
-        _HAS_PRICE,
-        Product.id != bindparam("gtin"),
-        Product.status == ProductStatus.ACTIVE,
-        Product.max_hazard <= bindparam("max_hazard"),
-    )
+_COMPARED_IDS = (
+    select(_BEST_KNOWN.c.id)
+    .where(_BEST_KNOWN.c.max_hazard <= bindparam("max_hazard"), _HAS_PRICE)
     .order_by(_BEST_KNOWN.c.popularity.desc())
     .limit(COMPARED_PRODUCT_LIMIT)
+)
+_SELECT_CANDIDATES = select(Product).where(
+    Product.id.in_(_COMPARED_IDS),
+    Product.id != bindparam("gtin"),
+    Product.status == ProductStatus.ACTIVE,
 )
 
 

@@ -29,6 +29,7 @@ class Product(Base):
             "ix_products_product_type_popularity",
             "product_type",
             "popularity",
+            postgresql_include=["id", "max_hazard"],
             postgresql_where=text("product_type IS NOT NULL AND max_hazard IS NOT NULL"),
         ),
         Index(
