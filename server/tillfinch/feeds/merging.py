@@ -50,15 +50,22 @@ _MOVE_UNCHANGED_TO_TODAY = text("""
     SELECT gtin, :store_id, :region_id, amount_minor, currency, observed_at, 'feed',
         CASE status WHEN 'visible' THEN 'visible' ELSE 'hidden' END, false
     FROM moved
+    ORDER BY gtin
 """)
+# ON CONFLICT would lock, and so write to, each unchanged row; NOT EXISTS leaves those out.
 _UPSERT_TODAY = text("""
-    INSERT INTO price_entries AS entry
+    INSERT INTO price_entries
         (gtin, store_id, region_id, amount_minor, currency, observed_at, source, order_url)
     SELECT gtin, :store_id, :region_id, amount_minor, :currency, :today, 'feed', order_url
-    FROM offered_prices
+    FROM offered_prices offer
+    WHERE NOT EXISTS (
+        SELECT FROM price_entries
+        WHERE store_id = :store_id AND source = 'feed' AND observed_at = :today AND is_listed
+            AND gtin = offer.gtin AND order_url IS NOT DISTINCT FROM offer.order_url
+    )
+    ORDER BY gtin
     ON CONFLICT (store_id, gtin, observed_at) WHERE source = 'feed'
     DO UPDATE SET order_url = excluded.order_url, is_listed = true
-    WHERE entry.order_url IS DISTINCT FROM excluded.order_url OR NOT entry.is_listed
 """)
 
 

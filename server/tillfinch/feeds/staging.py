@@ -61,6 +61,7 @@ def stage_offers(offers: Iterable[RawOffer], currency: str, counts: OfferCounts)
 
     `counts` is updated while reading, so it also describes a feed that fails part-way.
     """
+    db.session.execute(text("SET LOCAL work_mem = '64MB'"))
     db.session.execute(_CREATE_STAGED_OFFERS)
     _copy_valid_offers(offers, currency, counts)
     db.session.execute(text("ANALYZE staged_offers"))
