@@ -26,9 +26,17 @@ class ReceivedMessage:
     body: str
 
 
+_returned_ports: set[int] = set()
+
+
 def find_free_port() -> int:
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return int(server.getsockname()[1])
+    """No port is returned twice, since an earlier caller may not have bound its port yet."""
+    while True:
+        with socket.create_server(("127.0.0.1", 0)) as server:
+            port = int(server.getsockname()[1])
+        if port not in _returned_ports:
+            _returned_ports.add(port)
+            return port
 
 
 class MailSink:
