@@ -2,7 +2,8 @@ import { setTimeout } from "node:timers/promises";
 
 import { createServerApi } from "@api/client";
 
-import { createEmail, expect, test } from "../support/fixtures";
+import { createDevServer } from "../support/devServer";
+import { createEmail, expect, test as sharedServerTest } from "../support/fixtures";
 import { createRandom } from "./createRandom";
 import { createUnreliablePhone } from "./createUnreliablePhone";
 import { createScenario, REGION } from "./scenario";
@@ -12,6 +13,16 @@ const WRITE_SEED = 20_270_110;
 const FAULT_SEED = 4_600_013;
 const WRITE_COUNT = 1000;
 const BATCH_SIZE = 25;
+
+/** These writes change many demo products, so they go to a database that no other test reads. */
+const test = sharedServerTest.extend({
+  server: async ({}, use) => {
+    const server = await createDevServer();
+    await server.start();
+    await use(server);
+    await server.dispose();
+  },
+});
 
 /** Skips backoff delays, retries failed writes as a user would, and relaunches after a crash. */
 async function sendQueuedWrites(phone: ReturnType<typeof createUnreliablePhone>) {
