@@ -19,6 +19,7 @@ const config: ExpoConfig = {
   platforms: ["android", "ios"],
   orientation: "portrait",
   icon: "./assets/icon.png",
+  primaryColor: BRAND_COLOR,
   experiments: { reactCompiler: true },
   extra: { apiUrl: process.env.API_URL, sentryDsn: SENTRY_DSN },
   ios: {
@@ -32,6 +33,8 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     versionCode: Number(BUILD_NUMBER),
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND_COLOR },
+    // The window shows between the launch screen and the first render.
+    backgroundColor: BRAND_COLOR,
     // A restored backup would hold an account's cache and queue without its token.
     allowBackup: false,
     // VisionCamera has no config plugin.
@@ -66,8 +69,11 @@ const config: ExpoConfig = {
       },
     ],
     [
-      "expo-splash-screen",
-      { image: "./assets/splash-icon.png", imageWidth: 180, backgroundColor: BRAND_COLOR },
+      "./plugins/withLaunchScreen",
+      {
+        backgroundColor: BRAND_COLOR,
+        logoPaths: { "2x": "./assets/launch-logo@2x.png", "3x": "./assets/launch-logo@3x.png" },
+      },
     ],
     // This plugin uploads source maps during a release build, which fails without a Sentry project.
     ...(SENTRY_DSN ? ["@sentry/react-native/expo"] : []),

@@ -1,5 +1,6 @@
 // Checks what can be checked of the phone builds without Xcode or the Android SDK.
 import assert from "node:assert/strict";
+import { Buffer } from "node:buffer";
 import { execFileSync } from "node:child_process";
 import fs from "node:fs";
 import os from "node:os";
@@ -8,7 +9,8 @@ import { fileURLToPath } from "node:url";
 import { gzipSync } from "node:zlib";
 
 const PROJECT_DIRECTORY = fileURLToPath(new URL("..", import.meta.url));
-const PREBUILD_INPUTS = ["app.config.ts", "assets", "package.json"];
+const PREBUILD_INPUTS = ["app.config.ts", "assets", "package.json", "plugins"];
+const BRAND_COLOR = "#1C6B48";
 
 const EXPECTED_ANDROID_PERMISSIONS = [
   "ACCESS_COARSE_LOCATION",
@@ -102,6 +104,71 @@ function checkIosProject(iosDirectory) {
   console.log(`iOS usage descriptions: ${keys.join(", ")}`);
 }
 
+function assertIsLaunchLogo(filePath, scale) {
+  const logoPath = path.join(PROJECT_DIRECTORY, `assets/launch-logo@${scale}.png`);
+  assert(
+    fs.readFileSync(filePath).equals(fs.readFileSync(logoPath)),
+    `${filePath} is not ${logoPath}`,
+  );
+}
+
+function checkAndroidLaunchScreen(sourceDirectory) {
+  const resourceDirectory = path.join(sourceDirectory, "res");
+  const colors = readText(resourceDirectory, "values/colors.xml");
+  const styles = readText(resourceDirectory, "values/styles.xml");
+  const getTheme = (name) => new RegExp(`<style name="${name}".*?</style>`, "s").exec(styles)[0];
+  const launchTheme = getTheme("Theme.App.SplashScreen");
+
+  assert.match(readText(sourceDirectory, "AndroidManifest.xml"), /@style\/Theme.App.SplashScreen/);
+  assert.match(launchTheme, /windowBackground">@drawable\/launch_screen</);
+  assert.match(launchTheme, /windowSplashScreenBackground"[^>]*>@color\/splashscreen_background</);
+  assert.match(getTheme("AppTheme"), /windowBackground">@color\/activityBackground</);
+  assert.match(colors, new RegExp(`"splashscreen_background">${BRAND_COLOR}<`));
+  assert.match(colors, new RegExp(`"activityBackground">${BRAND_COLOR}<`));
+  assert.match(readText(resourceDirectory, "drawable/launch_screen.xml"), /splashscreen_logo/);
+
+  const logoPaths = fs
+    .readdirSync(resourceDirectory, { recursive: true })
+    .filter((filePath) => filePath.includes("splashscreen_logo"))
+    .sort();
+  assert.deepEqual(logoPaths.map(path.dirname), ["drawable-xhdpi", "drawable-xxhdpi"]);
+  assertIsLaunchLogo(path.join(resourceDirectory, logoPaths[0]), "2x");
+  assertIsLaunchLogo(path.join(resourceDirectory, logoPaths[1]), "3x");
+}
+
+function checkIosLaunchScreen(sourceDirectory) {
+  const plist = readText(sourceDirectory, "Info.plist").replace(/\s/g, "");
+  assert.doesNotMatch(plist, /UILaunchStoryboardName/);
+  assert.match(
+    plist,
+    /UILaunchScreen<\/key><dict><key>UIColorName<\/key><string>LaunchBackground</,
+  );
+  assert.match(plist, /UIImageName<\/key><string>LaunchLogo</);
+  assert.match(readText(sourceDirectory, "AppDelegate.swift"), /named: "LaunchBackground"/);
+
+  const colorDirectory = path.join(sourceDirectory, "Images.xcassets/LaunchBackground.colorset");
+  const { colors } = JSON.parse(readText(colorDirectory, "Contents.json"));
+  const { red, green, blue } = colors[0].color.components;
+  const colorBytes = Buffer.from([red, green, blue].map((value) => Math.round(value * 255)));
+  assert.equal(`#${colorBytes.toString("hex").toUpperCase()}`, BRAND_COLOR);
+
+  const imageDirectory = path.join(sourceDirectory, "Images.xcassets/LaunchLogo.imageset");
+  const { images } = JSON.parse(readText(imageDirectory, "Contents.json"));
+  assert.deepEqual(
+    images.map(({ scale }) => scale),
+    ["2x", "3x"],
+  );
+  for (const { filename, scale } of images) {
+    assertIsLaunchLogo(path.join(imageDirectory, filename), scale);
+  }
+}
+
+/** `<App>` starts in the light palette's primary colour, which must continue the launch screen. */
+function checkStartupColor() {
+  const theme = readText(PROJECT_DIRECTORY, "src/constants/theme.ts");
+  assert.equal(/light\b.*?\bprimary: "(#\w+)"/s.exec(theme)[1], BRAND_COLOR);
+}
+
 /** Prebuild rewrites package.json and adds android/ and ios/, so it runs on a copy. */
 function checkNativeProjects(directory) {
   for (const name of PREBUILD_INPUTS) {
@@ -114,10 +181,13 @@ function checkNativeProjects(directory) {
   runExpo(directory, "prebuild", "--no-install");
   checkAndroidProject(path.join(directory, "android"));
   checkIosProject(path.join(directory, "ios"));
+  checkAndroidLaunchScreen(path.join(directory, "android/app/src/main"));
+  checkIosLaunchScreen(path.join(directory, "ios/Tillfinch"));
 }
 
 const temporaryDirectory = fs.mkdtempSync(path.join(os.tmpdir(), "tillfinch-native-"));
 try {
+  checkStartupColor();
   checkNativeProjects(path.join(temporaryDirectory, "prebuild"));
   checkBundles(path.join(temporaryDirectory, "export"));
 } finally {

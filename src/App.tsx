@@ -38,6 +38,6 @@ export function App({ initialNavigationState, ...dependencies }: AppProps) {
 }
 
 const styles = StyleSheet.create({
-  // The splash screen's colour, which shows while the stored appearance and session are read.
+  // The launch screen's colour, which shows while the stored appearance and session are read.
   root: { flex: 1, backgroundColor: palettes.light.primary },
 });
