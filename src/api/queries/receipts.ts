@@ -7,6 +7,7 @@ import {
 } from "@tanstack/react-query";
 
 import { isNotFoundError } from "@api/errors";
+import { getTimeoutRefetchInterval } from "@api/getTimeoutRefetchInterval";
 import { queryKeys } from "@api/queryKeys";
 import type { Schemas } from "@api/types";
 import { dismissBlacklistNotice } from "@api/writes/receipts";
@@ -62,7 +63,8 @@ export function useReceipts(month: string) {
       api.get("/receipts", { params: { query: { month, page: pageParam } }, signal }),
     initialPageParam: 1,
     getNextPageParam: (lastPage) => lastPage.nextPage,
-    refetchInterval: ({ state }) => getPollInterval(flattenPages(state.data)),
+    refetchInterval: ({ state }) =>
+      getTimeoutRefetchInterval(state) || getPollInterval(flattenPages(state.data)),
     enabled: isSignedIn,
   });
   const writes = usePendingWrites(RECEIPT_WRITES, query).filter(
@@ -87,7 +89,9 @@ export function useReceipt(receiptId: string) {
         params: { path: { id: receiptId }, query: { region: regionId } },
         signal,
       }),
-    refetchInterval: ({ state }) => !isNotFoundError(state.error) && getPollInterval([state.data]),
+    refetchInterval: ({ state }) =>
+      getTimeoutRefetchInterval(state) ||
+      (!isNotFoundError(state.error) && getPollInterval([state.data])),
     enabled: isSignedIn,
   });
   // A 404 is an answer as well: it accounts for the writes that were acknowledged before it.
