@@ -12,6 +12,7 @@ const UNREVIEWED_GTINS = {
   batteries: "4609990000647",
   bodyMilk: "4609990000074",
 };
+const REVIEWED_GTIN = "4609990000227";
 
 async function postReview(page: Page, stars: number, text = "") {
   await page.getByRole("button", { name: "Rate & review" }).click();
@@ -65,6 +66,22 @@ test("acceptance 8: a guest who taps Rate & review signs in and lands in the edi
   await page.getByRole("button", { name: "Save review" }).click();
   await expect(page.getByRole("heading", { name: "Green peas, 400 g" })).toBeVisible();
   await expect(page.getByRole("group", { name: "Your review" })).toBeVisible();
+});
+
+test("a guest who signs in to thank a review returns to the same scroll position", async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.launch({ route: getProductRoute(REVIEWED_GTIN) });
+  const thankButton = page.getByRole("button", { name: /^Thank / }).last();
+  await expect(thankButton).toBeAttached();
+  await expect(thankButton).not.toBeInViewport();
+
+  await thankButton.click();
+  await signUp(page, server, createEmail(), "Vera");
+
+  await expect(page.getByRole("button", { name: /^Thanked / })).toBeInViewport();
 });
 
 test("acceptance 12: a tenth review with 50 thanks brings the expert badge", async ({

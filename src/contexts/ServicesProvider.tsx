@@ -71,7 +71,7 @@ function AccountEffects() {
   useRegion();
 
   useEffect(() => {
-    void queryCache.fetchEmptyQueries();
+    void queryCache.fetchOutdatedQueries();
   }, [accountId, queryCache]);
 
   useEffect(() => {

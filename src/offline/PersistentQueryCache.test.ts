@@ -122,6 +122,57 @@ describe("accounts", () => {
   );
 });
 
+describe("a guest's product that is on screen at sign-in", () => {
+  const GUEST_PRODUCT = { isThanked: false };
+  const MEMBER_PRODUCT = { isThanked: true };
+
+  async function observeAsGuest() {
+    const cache = openCache(null);
+    const queryFn = jest
+      .fn()
+      .mockResolvedValueOnce(GUEST_PRODUCT)
+      .mockResolvedValue(MEMBER_PRODUCT);
+    const observer = new QueryObserver(cache.client, { queryKey: PRODUCT_KEY, queryFn });
+    observer.subscribe(() => {});
+    await jest.advanceTimersByTimeAsync(0);
+    return { cache, queryFn, getData: () => observer.getCurrentResult().data };
+  }
+
+  async function signIn(cache: PersistentQueryCache) {
+    cache.switchAccount("anna");
+    void cache.fetchOutdatedQueries();
+    await jest.advanceTimersByTimeAsync(1000);
+  }
+
+  it("stays in memory", async () => {
+    const { cache, getData } = await observeAsGuest();
+
+    cache.switchAccount("anna");
+
+    expect(getData()).toEqual(GUEST_PRODUCT);
+  });
+
+  it("is fetched again for the member, even while the guest's refetch is in flight", async () => {
+    const { cache, queryFn, getData } = await observeAsGuest();
+    queryFn.mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 500, GUEST_PRODUCT)));
+    void cache.refreshAll();
+    await jest.advanceTimersByTimeAsync(100);
+
+    await signIn(cache);
+
+    expect(getData()).toEqual(MEMBER_PRODUCT);
+  });
+
+  it("is emptied at sign-out", async () => {
+    const { cache, getData } = await observeAsGuest();
+    await signIn(cache);
+
+    cache.switchAccount(null);
+
+    expect(getData()).toBeUndefined();
+  });
+});
+
 describe("eviction", () => {
   const getProductKey = (index: number) => queryKeys.product(String(4600000000000 + index));
 

@@ -7,6 +7,7 @@ import { hashKey, type Query, QueryCache, QueryClient, type QueryKey } from "@ta
 import { z } from "zod";
 
 import { CallError, isNotFoundError } from "@api/errors";
+import { getTimeoutRefetchInterval } from "@api/getTimeoutRefetchInterval";
 import { queryKeys } from "@api/queryKeys";
 import { parseStoredJson } from "@utils/parseStoredJson";
 
@@ -23,7 +24,6 @@ declare module "@tanstack/react-query" {
 const FORMAT_VERSION = "1";
 const STALE_TIME_MS = 30_000;
 const NETWORK_RETRY_DELAY_MS = 300;
-const TIMEOUT_REFETCH_DELAY_MS = 5000;
 const UNPERSISTED_ROOT_KEYS: unknown[] = [queryKeys.search[0], queryKeys.moderation[0]];
 
 const persistedQuerySchema = z.object({
@@ -44,12 +44,6 @@ function getStorageKey(queryKey: QueryKey): string {
   return `${PERSISTER_KEY_PREFIX}-${hashKey(queryKey)}`;
 }
 
-/** The server may answer the next probe, so no reconnection is sure to follow a timeout. */
-function getRefetchInterval({ data, error }: Query["state"]): number | false {
-  const hasTimedOut = error instanceof CallError && error.kind === "timeout";
-  return hasTimedOut && !data ? TIMEOUT_REFETCH_DELAY_MS : false;
-}
-
 function createPersister(storage: CacheStorage) {
   return experimental_createQueryPersister({
     storage,
@@ -67,6 +61,7 @@ function createPersister(storage: CacheStorage) {
 export class PersistentQueryCache {
   readonly client: QueryClient;
   private readonly storage: KeyValueStorage;
+  private accountId: string | null = null;
   private cacheStorage: CacheStorage;
   private persister: ReturnType<typeof createPersister>;
 
@@ -89,7 +84,7 @@ export class PersistentQueryCache {
           retry: (retryCount, error) =>
             retryCount === 0 && error instanceof CallError && error.kind === "network",
           retryDelay: NETWORK_RETRY_DELAY_MS,
-          refetchInterval: ({ state }) => getRefetchInterval(state),
+          refetchInterval: ({ state }) => getTimeoutRefetchInterval(state),
           refetchOnWindowFocus: false,
           persister: (queryFn, context, query) =>
             this.persister.persisterFn(queryFn, context, query),
@@ -106,12 +101,25 @@ export class PersistentQueryCache {
     });
   }
 
-  /** Empties the memory and switches to the rows of `accountId`. Starts no fetch. */
+  /**
+   * Empties the memory and switches to the rows of `accountId`. Starts no fetch.
+   *
+   * A guest's products are public, so at sign-in they stay in memory, marked as outdated. An open
+   * Product screen then stays mounted and keeps its scroll position.
+   */
   switchAccount(accountId: string | null): void {
+    const isSignIn = this.accountId === null && accountId !== null;
+    this.accountId = accountId;
     this.cacheStorage.close();
     this.cacheStorage = new CacheStorage(this.storage, accountId);
     this.persister = createPersister(this.cacheStorage);
-    this.resetQueries();
+    for (const query of this.client.getQueryCache().getAll()) {
+      const [rootKey] = query.queryKey;
+      // The configuration is the same for every account, and the region is derived from it.
+      if (rootKey === queryKeys.config[0]) continue;
+      if (isSignIn && rootKey === queryKeys.products[0]) this.invalidateQuery(query);
+      else this.resetQuery(query);
+    }
   }
 
   /** Loads a stored query into memory, so that the first render already has its data. */
@@ -135,10 +143,10 @@ export class PersistentQueryCache {
     await this.client.invalidateQueries({}, { cancelRefetch: false });
   }
 
-  /** Loads the queries on screen that `switchAccount` emptied. */
-  async fetchEmptyQueries(): Promise<void> {
+  /** Loads the queries on screen that `switchAccount` emptied or marked as outdated. */
+  async fetchOutdatedQueries(): Promise<void> {
     await this.client.refetchQueries(
-      { type: "active", predicate: ({ state }) => state.data === undefined },
+      { type: "active", predicate: ({ state }) => state.data === undefined || state.isInvalidated },
       { cancelRefetch: false },
     );
   }
@@ -152,13 +160,14 @@ export class PersistentQueryCache {
     this.client.clear();
   }
 
-  private resetQueries(): void {
-    const queryCache = this.client.getQueryCache();
-    for (const query of queryCache.getAll()) {
-      // The configuration is the same for every account, and the region is derived from it.
-      if (query.queryKey[0] === queryKeys.config[0]) continue;
-      if (query.getObserversCount() > 0) query.reset();
-      else queryCache.remove(query);
-    }
+  /** Also cancels a fetch in flight, which carries the previous token. */
+  private invalidateQuery(query: Query): void {
+    void query.cancel({ revert: true });
+    query.invalidate();
+  }
+
+  private resetQuery(query: Query): void {
+    if (query.getObserversCount() > 0) query.reset();
+    else this.client.getQueryCache().remove(query);
   }
 }

@@ -128,7 +128,7 @@ export class AppServices {
     await this.queryCache.removeStoredQueries(null).catch(this.reportError);
     await this.queryCache.removeStoredQueries(accountId).catch(this.reportError);
     this.queryCache.switchAccount(accountId);
-    void this.queryCache.fetchEmptyQueries();
+    void this.queryCache.fetchOutdatedQueries();
   }
 
   async saveDeviceRegion(regionId: string): Promise<void> {

@@ -1,6 +1,9 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { SAMPLE_GTINS } from "../../../../dev/api/sampleProducts";
+import { SAMPLE_USERS } from "../../../../dev/api/users";
+import { enterCode, requestCode } from "../../../../test/accountSteps";
 import { findCard } from "../../../../test/findCard";
 import { pressButton } from "../../../../test/pressButton";
 import { renderProduct } from "../../../../test/renderProduct";
@@ -43,6 +46,21 @@ it("asks a guest to sign in before thanking", async () => {
   await pressButton(/^Thank Oleg/);
 
   expect(await screen.findByRole("button", { name: "Send code" })).toBeOnTheScreen();
+});
+
+it("keeps the list mounted, and so its scroll position, while a guest signs in to thank", async () => {
+  const app = await renderProduct(SAMPLE_GTINS.yogurt);
+  const guestCard = await screen.findByLabelText("Review by Oleg");
+  await pressButton(/^Thank Oleg/);
+  // The storage mock, unlike a phone's storage, would restore the product before the next render.
+  await AsyncStorage.clear();
+  app.faults.add({ kind: "slow", route: "GET /products/{gtin}" });
+
+  await requestCode(SAMPLE_USERS.member.email);
+  await enterCode();
+
+  await screen.findByRole("button", { name: "Thanked Oleg, 10 so far" });
+  expect(guestCard).toBeOnTheScreen();
 });
 
 it("reports a review with the chosen reason, once", async () => {
