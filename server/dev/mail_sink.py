@@ -2,13 +2,14 @@
 
 import email
 import email.policy
-import socket
 from collections.abc import Callable
 from dataclasses import asdict, dataclass
 
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
 from flask import Flask, render_template_string, request
+
+from dev.ports import find_free_port
 
 _MAILBOX_PAGE = """<!doctype html>
 <meta charset="utf-8"><meta http-equiv="refresh" content="3"><title>Tillfinch mail</title>
@@ -26,27 +27,14 @@ class ReceivedMessage:
     body: str
 
 
-_returned_ports: set[int] = set()
-
-
-def find_free_port() -> int:
-    """No port is returned twice, since an earlier caller may not have bound its port yet."""
-    while True:
-        with socket.create_server(("127.0.0.1", 0)) as server:
-            port = int(server.getsockname()[1])
-        if port not in _returned_ports:
-            _returned_ports.add(port)
-            return port
-
-
 class MailSink:
     def __init__(
-        self, port: int, on_message: Callable[[ReceivedMessage], None] | None = None
+        self, port: int | None = None, on_message: Callable[[ReceivedMessage], None] | None = None
     ) -> None:
-        self.port = port
+        self.port = port or find_free_port()
         self.messages: list[ReceivedMessage] = []
         self._on_message = on_message
-        self._controller = Controller(self, hostname="127.0.0.1", port=port, ready_timeout=30)
+        self._controller = Controller(self, hostname="127.0.0.1", port=self.port, ready_timeout=30)
 
     def start(self) -> None:
         self._controller.start()

@@ -2,7 +2,6 @@
 
 import os
 import signal
-import socket
 import subprocess
 import sys
 import time
@@ -12,7 +11,7 @@ from typing import IO, TypeVar
 
 from pydantic import SecretStr
 
-from dev.mail_sink import find_free_port
+from dev.ports import find_free_port, is_port_open
 from tillfinch.config import Settings
 
 WAIT_TIMEOUT_SECONDS = 90
@@ -21,19 +20,14 @@ ResultT = TypeVar("ResultT")
 Process = subprocess.Popen[bytes]
 
 
-def wait_until(predicate: Callable[[], ResultT]) -> ResultT:
+def wait_until(predicate: Callable[[], ResultT], interval_seconds: float = 0.05) -> ResultT:
     """Poll `predicate` and return its first truthy result."""
     deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
     while not (result := predicate()):
         if time.monotonic() > deadline:
             raise TimeoutError(f"{predicate} was still false after {WAIT_TIMEOUT_SECONDS} s")
-        time.sleep(0.05)
+        time.sleep(interval_seconds)
     return result
-
-
-def is_port_open(port: int) -> bool:
-    with socket.socket() as connection:
-        return connection.connect_ex(("127.0.0.1", port)) == 0
 
 
 def kill_process_group(process: Process) -> None:

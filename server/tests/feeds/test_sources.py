@@ -2,7 +2,7 @@ import gzip
 
 import pytest
 
-from dev.mail_sink import find_free_port
+from dev.ports import find_free_port
 from tillfinch.feeds import sources
 from tillfinch.feeds.errors import FeedError
 

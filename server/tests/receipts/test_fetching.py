@@ -8,7 +8,7 @@ from kombu.exceptions import OperationalError
 from pydantic import SecretStr
 from sqlalchemy import select, update
 
-from dev.mail_sink import find_free_port
+from dev.ports import find_free_port
 from dev.processes import (
     WAIT_TIMEOUT_SECONDS,
     build_environment,
