@@ -1,9 +1,11 @@
 """Builders that go through the API, so that every derived value is stored as in production."""
 
+from io import BytesIO
 from itertools import count
 from uuid import uuid4
 
 from tests.receipts.documents import CODE
+from tests.uploads.factories import create_image_bytes
 
 _doc_numbers = count(1)
 
@@ -41,3 +43,8 @@ def add_item(client, receipt_url, product=None, **fields):
 
 def get_items(client, receipt_url):
     return client.get(receipt_url).json["items"]
+
+
+def upload_photo(client, receipt_url, content=None):
+    photo = (BytesIO(content or create_image_bytes()), "receipt.jpg")
+    return client.put(f"{receipt_url}/photo", data={"photo": photo})

@@ -5,7 +5,7 @@ from PIL import Image
 from sqlalchemy import func, select
 
 from tests.factories import ProductFactory, UserFactory
-from tests.receipts.factories import create_receipt
+from tests.receipts.factories import create_receipt, upload_photo
 from tests.uploads.factories import create_image_bytes
 from tillfinch.database import db
 from tillfinch.receipts.models import (
@@ -30,10 +30,6 @@ def receipt_url(member_client, list_stored_photos):
     url = create_receipt(member_client)
     upload_photo(member_client, url, create_image_bytes(size=(64, 48)))
     return url
-
-
-def upload_photo(client, receipt_url, content):
-    return client.put(f"{receipt_url}/photo", data={"photo": (BytesIO(content), "receipt.jpg")})
 
 
 def get_photo_size(client, receipt_url):

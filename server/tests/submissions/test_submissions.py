@@ -9,13 +9,11 @@ from dev.processes import build_environment, run_gunicorn, run_redis
 from tests.factories import ProductFactory, UserFactory
 from tests.helpers import get_event_names
 from tests.moderation.helpers import get_queue, undo_decision
+from tests.submissions.helpers import FIELDS, GTIN, count_files, post_product
 from tests.uploads.factories import create_image_bytes, create_png_header
 from tillfinch.auth.tokens import issue_token
 from tillfinch.products.models import ProductStatus
 from tillfinch.uploads.service import MAX_UPLOAD_BYTES
-
-GTIN = "4607001770015"
-FIELDS = {"gtin": GTIN, "name": "Kefir 1%", "brand": "Zarya", "category": "dairy_eggs"}
 
 
 @pytest.fixture(autouse=True)
@@ -24,19 +22,8 @@ def uploads_directory(override_settings, tmp_path):
     return tmp_path
 
 
-def post_product(client, content=None, **fields):
-    photo = {} if content is None else {"photo": (BytesIO(content), "../photo.jpg")}
-    return client.post(
-        "/products", data=FIELDS | photo | fields, content_type="multipart/form-data"
-    )
-
-
 def get_product(client):
     return client.get(f"/products/{GTIN}")
-
-
-def count_files(directory):
-    return len(list(directory.rglob("*.jpg")))
 
 
 @pytest.fixture

@@ -26,6 +26,8 @@ from tillfinch.receipts.failures import FetchFailure
 PURCHASE_OP_TYPE = 1
 REFUND_OP_TYPE = 2
 FETCH_TIMEOUT = timedelta(seconds=60)
+# Long enough for an undo that waits in the queue of a phone without signal.
+DELETED_RECEIPT_RETENTION = timedelta(days=7)
 
 
 class ReceiptState(StrEnum):

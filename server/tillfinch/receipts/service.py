@@ -1,7 +1,6 @@
 """Creating, finding, editing and deleting receipts."""
 
 from collections.abc import Sequence
-from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
@@ -12,18 +11,16 @@ from werkzeug.datastructures import FileStorage
 from tillfinch.database import db, get_utc_now, run_after_commit
 from tillfinch.errors import ApiError
 from tillfinch.events.publishing import AccountTopic, publish_account_change
-from tillfinch.receipts import preferences
+from tillfinch.receipts import preferences, quotas
 from tillfinch.receipts.codes import build_receipt_id
-from tillfinch.receipts.models import IS_NOT_DELETED, Receipt
+from tillfinch.receipts.models import DELETED_RECEIPT_RETENTION, IS_NOT_DELETED, Receipt
 from tillfinch.receipts.months import is_purchased_in
 from tillfinch.receipts.schemas import ReceiptCreation, ReceiptListQuery
 from tillfinch.schemas import PAGE_SIZE
 from tillfinch.uploads.service import delete_private_image, store_private_image
 from tillfinch.users.models import User
+from tillfinch.users.service import lock_user
 from tillfinch.users.signals import account_deleting
-
-# Long enough for an undo that waits in the queue of a phone without signal.
-DELETED_RECEIPT_RETENTION = timedelta(days=7)
 
 
 def _select_receipt(user_id: UUID, public_id: str) -> Select[Receipt]:
@@ -39,7 +36,9 @@ def _require_receipt(receipt: Receipt | None) -> Receipt:
 def find_receipt(user_id: UUID, public_id: str, *, lock: bool = False) -> Receipt | None:
     """With `lock`, the receipt and its items can be changed safely until the commit."""
     statement = _select_receipt(user_id, public_id).where(IS_NOT_DELETED)
-    return db.session.scalar(statement.with_for_update() if lock else statement)
+    if lock:
+        statement = statement.with_for_update().execution_options(populate_existing=True)
+    return db.session.scalar(statement)
 
 
 def get_receipt(user_id: UUID, public_id: str, *, lock: bool = False) -> Receipt:
@@ -78,6 +77,9 @@ def create_receipt(user_id: UUID, creation: ReceiptCreation) -> Receipt:
         .returning(Receipt.id)
     )
     receipt = get_receipt(user_id, public_id, lock=True)
+    if inserted_id is not None:
+        lock_user(user_id)
+        quotas.check_receipt_quota(receipt)
     if creation.store_name and (inserted_id is not None or receipt.store_name is None):
         preferences.set_store_name(receipt, creation.store_name)
     commit_receipt(receipt)
@@ -90,10 +92,14 @@ def rename_store(receipt: Receipt, store_name: str) -> None:
 
 
 def attach_photo(user_id: UUID, public_id: str, photo: FileStorage) -> None:
-    # Converted before the row is locked, since a large photo takes seconds.
+    # A large photo takes seconds to convert, so that follows a first check and holds no connection.
+    quotas.check_photo_quota(get_receipt(user_id, public_id))
+    db.session.commit()
     file_name = store_private_image(photo)
     try:
         receipt = get_receipt(user_id, public_id, lock=True)
+        lock_user(user_id)
+        quotas.check_photo_quota(receipt)
         _delete_photo_file(receipt.photo_file_name)
         receipt.photo_file_name = file_name
         commit_receipt(receipt)

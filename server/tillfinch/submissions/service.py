@@ -6,6 +6,7 @@ from tillfinch.database import db, get_utc_now
 from tillfinch.errors import ApiError
 from tillfinch.events.publishing import publish_moderation_change, publish_product_change
 from tillfinch.products.models import Product, ProductSource, ProductStatus
+from tillfinch.submissions.quota import check_submission_quota, has_submitted_product
 from tillfinch.submissions.schemas import ProductSubmission
 from tillfinch.uploads.service import (
     PublicImage,
@@ -14,11 +15,16 @@ from tillfinch.uploads.service import (
     store_public_image,
 )
 from tillfinch.users.models import User
+from tillfinch.users.service import lock_user
 
 
 def submit_product(user: User, submission: ProductSubmission) -> Product:
     """Add a pending product, or replace the pending one of `user` or a rejected one."""
-    # Converted before the row is locked, since a large photo takes seconds.
+    is_new = not has_submitted_product(user, submission.gtin)
+    # A large photo takes seconds to convert, so that follows a first check and holds no connection.
+    if is_new:
+        check_submission_quota(user, submission.gtin)
+    db.session.commit()
     image = store_public_image(submission.photo) if submission.photo is not None else None
     unused_urls: list[str | None] = [image.url, image.thumbnail_url] if image else []
     try:
@@ -28,6 +34,9 @@ def submit_product(user: User, submission: ProductSubmission) -> Product:
             return product
         is_unchanged = has_same_details and _has_same_photo(product, image)
         _check_replaceable(product, user, is_unchanged)
+        if is_new:
+            lock_user(user.id)
+            check_submission_quota(user, submission.gtin)
         replaced_urls = [product.image_url, product.thumbnail_url]
         _apply_submission(product, user, submission, image)
         db.session.commit()
