@@ -1,6 +1,6 @@
 """A stand-in for the operator's receipt lookup endpoint.
 
-It invents items that add up to the requested total. The fiscal drive number selects a failure, so
+It invents items that add up to the requested total. The fiscal drive number selects a preset, so
 that receipts looked up at the same time do not affect each other.
 """
 
@@ -13,8 +13,9 @@ from typing import Any
 from flask import Flask, request
 from flask.typing import ResponseReturnValue
 
-from dev.demo.baskets import build_basket_for_total
+from dev.demo.baskets import build_basket_for_total, build_long_basket
 from tillfinch.money import parse_amount_minor
+from tillfinch.receipts.fiscal_documents import MAX_ITEM_COUNT
 
 
 class Preset(StrEnum):
@@ -24,6 +25,7 @@ class Preset(StrEnum):
     CONNECTION_DROPPED = "9999078900000004"
     CONNECTION_DROPPED_ONCE = "9999078900000005"
     OTHER_DOCUMENT = "9999078900000006"
+    LONGEST_RECEIPT = "9999078900000007"
 
 
 def create_lookup_app() -> Flask:
@@ -55,6 +57,12 @@ def create_lookup_app() -> Flask:
 
 def _build_response(code: dict[str, str]) -> dict[str, Any]:
     total_minor = parse_amount_minor(code["s"])
+    random = Random(int(code["fp"]))
+    items = (
+        build_long_basket(random, total_minor, MAX_ITEM_COUNT)
+        if code["fn"] == Preset.LONGEST_RECEIPT
+        else build_basket_for_total(random, total_minor)
+    )
     document = {
         "fiscalDriveNumber": code["fn"],
         "fiscalDocumentNumber": int(code["i"]),
@@ -64,6 +72,6 @@ def _build_response(code: dict[str, str]) -> dict[str, Any]:
         "user": 'ООО "Зелёная Лавка"',
         "retailPlace": "Магазин Greenmart №12",
         "operator": "Кассир Тестовый",
-        "items": build_basket_for_total(Random(int(code["fp"])), total_minor),
+        "items": items,
     }
     return {"code": 1, "data": {"json": document}}

@@ -71,3 +71,17 @@ def build_basket_for_total(random: Random, total_minor: int) -> list[Line]:
         *lines,
         {"name": "Onions", "price": price_minor, "quantity": weight, "sum": remaining_minor},
     ]
+
+
+def build_long_basket(random: Random, total_minor: int, line_count: int) -> list[Line]:
+    """Return `line_count` lines with distinct names, which add up to `total_minor` exactly."""
+    basket = build_basket(random, 24)
+    share_minor, remainder_minor = divmod(total_minor, line_count)
+
+    def build_line(index: int) -> Line:
+        line = random.choice(basket)
+        sum_minor = share_minor + (index < remainder_minor)
+        name = f"{10_000 + index} {line['name']}"
+        return line | {"name": name, "price": sum_minor, "quantity": 1, "sum": sum_minor}
+
+    return list(map(build_line, range(line_count)))
