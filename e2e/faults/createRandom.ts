@@ -13,6 +13,7 @@ export function createRandom(seed: number) {
 
   return {
     getInteger,
+    /** Returns undefined if `items` is empty. */
     pickItem: <Item>(items: readonly Item[]) => items[getInteger(items.length)],
   };
 }

@@ -9,25 +9,19 @@ import { createFileStorageStandIn } from "../../dev/device/fileStorage";
 import { createKeyValueStorage } from "../../test/fakes/keyValueStorage";
 import type { DevServer } from "../support/devServer";
 import type { Random } from "./createRandom";
+import { pickRequestFault, type RequestFault } from "./requestFaults";
 
-/** Each entry is one chance in `FAULT_ODDS`, per request. */
-const FAULTS = [
-  ...Array<"droppedRequest">(8).fill("droppedRequest"),
-  ...Array<"lostResponse">(8).fill("lostResponse"),
-  ...Array<"errorBeforeCommit">(4).fill("errorBeforeCommit"),
-  ...Array<"errorAfterCommit">(4).fill("errorAfterCommit"),
-  "crashBeforeRequest",
-  "crashBeforeResponse",
-  "crashAfterResponse",
-] as const;
-const FAULT_ODDS = 100;
+const SERVER_ERROR_STATUSES = [500, 502, 503, 504];
 /** The server is killed a few milliseconds into each of these requests. */
 const SERVER_RESTART_REQUEST_NUMBERS = [400, 900];
 const SERVER_RESTART_DELAY_MS = 5;
+const QUEUE_POLL_INTERVAL_MS = 5;
+const CRASH_ERROR = new Error("The app process has crashed");
+const NETWORK_ERROR = new TypeError("Network request failed");
 
 type PhoneOptions = { server: DevServer; token: string; random: Random };
 
-const CRASH_ERROR = new Error("The app process has crashed");
+export type UnreliablePhone = ReturnType<typeof createUnreliablePhone>;
 
 /** Identifies a write by what it sends. A multipart body's boundary differs on each attempt. */
 async function describeRequest(request: Request): Promise<string> {
@@ -49,7 +43,7 @@ export function createUnreliablePhone({ server, token, random }: PhoneOptions) {
   const faultCounts: Record<string, number> = {};
   let requestCount = 0;
   let serverRestart: Promise<void> | undefined;
-  let app: ReturnType<typeof launchApp>;
+  let app: ReturnType<typeof launchApp> | undefined;
 
   async function sendToServer(request: Request) {
     const description = await describeRequest(request);
@@ -58,7 +52,7 @@ export function createUnreliablePhone({ server, token, random }: PhoneOptions) {
     return response;
   }
 
-  function countFault(fault: string) {
+  function countFault(fault: RequestFault | "serverRestart") {
     faultCounts[fault] = (faultCounts[fault] ?? 0) + 1;
   }
 
@@ -68,13 +62,17 @@ export function createUnreliablePhone({ server, token, random }: PhoneOptions) {
     return sendToServer(request).finally(() => serverRestart);
   }
 
+  function createErrorResponse() {
+    return new Response(null, { status: random.pickItem(SERVER_ERROR_STATUSES) });
+  }
+
   function launchApp() {
     let hasCrashed = false;
     const crash = () => {
       hasCrashed = true;
       services.stop();
     };
-    // A dead process stores nothing more.
+    // A crashed process stores nothing more.
     const processStorage: KeyValueStorage = {
       ...storage,
       setItem: (key, value) =>
@@ -82,32 +80,46 @@ export function createUnreliablePhone({ server, token, random }: PhoneOptions) {
       removeItem: (key) => (hasCrashed ? Promise.reject(CRASH_ERROR) : storage.removeItem(key)),
     };
 
-    const fetchWithFaults: Fetch = async (request) => {
+    async function sendWithFault(request: Request, fault: RequestFault): Promise<Response> {
+      countFault(fault);
+      switch (fault) {
+        case "droppedRequest":
+          throw NETWORK_ERROR;
+        case "lostResponse":
+          await sendToServer(request);
+          throw NETWORK_ERROR;
+        case "errorBeforeCommit":
+          return createErrorResponse();
+        case "errorAfterCommit":
+          await sendToServer(request);
+          return createErrorResponse();
+        case "crashBeforeRequest":
+          crash();
+          throw NETWORK_ERROR;
+        case "crashBeforeResponse":
+          await sendToServer(request);
+          crash();
+          throw NETWORK_ERROR;
+        case "crashAfterResponse": {
+          const response = await sendToServer(request);
+          // The queue gets the response, and the process crashes while it stores the acknowledgement.
+          processStorage.setItem = () => {
+            crash();
+            return Promise.reject(CRASH_ERROR);
+          };
+          return response;
+        }
+      }
+    }
+
+    const fetchWithFaults: Fetch = (request) => {
       if (request.method === "GET") return fetch(request);
       requestCount += 1;
-      if (SERVER_RESTART_REQUEST_NUMBERS.includes(requestCount))
+      if (SERVER_RESTART_REQUEST_NUMBERS.includes(requestCount)) {
         return sendDuringServerRestart(request);
-      const fault = FAULTS[random.getInteger(FAULT_ODDS)];
-      if (!fault) return sendToServer(request);
-      countFault(fault);
-
-      const isDelivered = !["droppedRequest", "errorBeforeCommit", "crashBeforeRequest"].includes(
-        fault,
-      );
-      const response = isDelivered ? await sendToServer(request) : undefined;
-      if (fault.startsWith("error")) {
-        return new Response(null, { status: random.pickItem([500, 502, 503, 504]) });
       }
-      if (response && fault === "crashAfterResponse") {
-        // The queue gets the answer, and the process dies while it stores the acknowledgement.
-        processStorage.setItem = () => {
-          crash();
-          return Promise.reject(CRASH_ERROR);
-        };
-        return response;
-      }
-      if (fault.startsWith("crash")) crash();
-      throw new TypeError("Network request failed");
+      const fault = pickRequestFault(random);
+      return fault ? sendWithFault(request, fault) : sendToServer(request);
     };
 
     const services = new AppServices({
@@ -125,6 +137,7 @@ export function createUnreliablePhone({ server, token, random }: PhoneOptions) {
     return { services, started: services.start(), hasCrashed: () => hasCrashed };
   }
 
+  /** Launches the app if it is not running, as after a crash. */
   async function getWriteQueue() {
     await serverRestart;
     if (!app || app.hasCrashed()) app = launchApp();
@@ -137,14 +150,29 @@ export function createUnreliablePhone({ server, token, random }: PhoneOptions) {
     faultCounts,
     files,
     fileStorage,
-    getWriteQueue,
-    stop: () => app.services.stop(),
+    stop: () => app?.services.stop(),
+
+    /** Empties the queue, skipping backoff delays and retrying failed writes as a user would. */
+    async sendQueuedWrites() {
+      for (;;) {
+        const queue = await getWriteQueue();
+        const unsentWrite = queue.writes.get().find(({ status }) => status !== "sent");
+        if (!unsentWrite) return;
+        if (unsentWrite.status === "rejected") {
+          throw new Error(`The server rejected the write ${JSON.stringify(unsentWrite)}`);
+        }
+        if (unsentWrite.status === "failed") await queue.retry(unsentWrite.id);
+        queue.flush();
+        await setTimeout(QUEUE_POLL_INTERVAL_MS);
+      }
+    },
 
     async enqueue<Payload>(definition: WriteDefinition<string, Payload>, payload: Payload) {
       // A write that a crash interrupted was never reported as saved, so the user makes it again.
       for (;;) {
         try {
-          return await (await getWriteQueue()).enqueue(definition, payload);
+          const queue = await getWriteQueue();
+          return await queue.enqueue(definition, payload);
         } catch (error) {
           if (error !== CRASH_ERROR) throw error;
         }

@@ -18,10 +18,7 @@ import { calculateCheckDigit } from "@utils/gtin";
 import { createParsedReceipt } from "@utils/receipts";
 
 import type { Random } from "./createRandom";
-import type { ServerState } from "./serverState";
-
-export const REGION = "moscow";
-export const RECEIPT_MONTH = "2025-03";
+import { RECEIPT_MONTH, REGION, type ServerState } from "./serverState";
 
 /** A one-pixel JPEG. */
 const PHOTO_URI =
@@ -78,6 +75,7 @@ export function createScenario(options: ScenarioOptions) {
       const price = {
         id: randomUUID(),
         storeName: `Kiosk ${index}`,
+        // Close to the average, so that the price is not flagged as an outlier.
         amountMinor: avgPrice! + (index % 100),
       };
       const observedAt = new Date().toISOString().slice(0, 10);
@@ -108,6 +106,7 @@ export function createScenario(options: ScenarioOptions) {
     },
     deleteCard() {
       const id = random.pickItem(Object.keys(expected.cards));
+      // Most cards stay, so that their numbers can be compared.
       if (!id || random.getInteger(4) > 0) return;
       delete expected.cards[id];
       return enqueue(deleteCard, { id, storeName: "Greenmart" });
@@ -136,6 +135,7 @@ export function createScenario(options: ScenarioOptions) {
       return enqueue(renameReceiptStore, { receipt, storeName });
     },
     addReceiptItem(index) {
+      // Choosing among the newest receipts gives each of them several items.
       const receipt = random.pickItem(receipts.slice(-3));
       if (!receipt) return;
       const item = { id: randomUUID(), name: `Молоко ${index}` };
@@ -158,8 +158,11 @@ export function createScenario(options: ScenarioOptions) {
   };
 
   return async function enqueueRandomWrite(index: number) {
-    let enqueuing: Promise<void> | undefined;
-    while (!enqueuing) enqueuing = random.pickItem(Object.values(actions))!(index);
-    await enqueuing;
+    let enqueuedWrite: Promise<void> | undefined;
+    while (!enqueuedWrite) {
+      const runAction = random.pickItem(Object.values(actions))!;
+      enqueuedWrite = runAction(index);
+    }
+    await enqueuedWrite;
   };
 }

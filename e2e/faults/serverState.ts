@@ -1,6 +1,7 @@
 import type { ServerApi } from "@api/client";
 
-import { RECEIPT_MONTH, REGION } from "./scenario";
+export const REGION = "moscow";
+export const RECEIPT_MONTH = "2025-03";
 
 /** Everything that the scenario's writes change, keyed by record id. */
 export type ServerState = {
@@ -48,8 +49,9 @@ export async function fetchServerState(
   const ownReviews = await fetchAllPages((page) =>
     api.get("/me/reviews", { params: { query: { page } } }),
   );
-  for (const { review } of ownReviews)
+  for (const { review } of ownReviews) {
     state.reviews[review.productId] = { stars: review.stars, text: review.text };
+  }
 
   for (const gtin of gtins.existing) {
     for (const { id, isThanked, thanksCount } of await fetchReviews(api, gtin)) {
