@@ -92,6 +92,10 @@ def create_app(
         TESTING=testing,
         MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES,
         COMPRESS_ALGORITHM="gzip",
+        # A smaller body fits one packet anyway.
+        COMPRESS_MIN_SIZE=1000,
+        # JSON responses have no ETag.
+        COMPRESS_EVALUATE_CONDITIONAL_REQUEST=False,
     )
 
     register_database(app, settings, statement_timeout_seconds)

@@ -5,6 +5,7 @@ import pytest
 from pydantic import SecretStr
 
 from tillfinch.auth import tokens
+from tillfinch.database import get_utc_now
 from tillfinch.users.models import Role
 from tillfinch.users.service import set_role
 
@@ -23,7 +24,15 @@ def test_expired_token_fails(member, create_client, monkeypatch):
     assert (response.status_code, response.json["error"]["code"]) == (401, "unauthorized")
 
 
+def test_token_that_was_accepted_before_still_expires(member_client, monkeypatch):
+    member_client.get("/me")
+    monkeypatch.setattr(tokens, "get_utc_now", lambda: get_utc_now() + tokens.TOKEN_LIFETIME)
+
+    assert member_client.get("/me").status_code == 401
+
+
 def test_token_signed_with_another_key_fails(member_client, override_settings):
+    member_client.get("/me")
     override_settings(secret_key=SecretStr("another-key-of-at-least-32-characters"))
 
     assert member_client.get("/me").status_code == 401

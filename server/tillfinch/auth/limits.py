@@ -1,6 +1,6 @@
 """Rate limits for sign-in. They count in Redis, and in each process while Redis is down."""
 
-from flask import Flask
+from flask import Flask, request
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 
@@ -11,6 +11,12 @@ REDIS_TIMEOUT_SECONDS = 1
 limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True)
 
 limit_by_address = limiter.limit(lambda: get_settings().sign_in_limit_per_address)
+
+
+@limiter.request_filter
+def _is_exempt() -> bool:
+    """Looking up the limits of a route that has none is a measurable share of its request."""
+    return request.blueprint != "auth"
 
 
 def register_rate_limits(app: Flask, settings: Settings) -> None:

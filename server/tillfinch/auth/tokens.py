@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -15,8 +16,8 @@ _ALGORITHM = "HS256"
 _SELECT_USER = select(User).where(User.id == bindparam("user_id"))
 
 
-def _load_signing_key() -> jwt.Key:
-    return jwt.Key.load(get_settings().secret_key.get_secret_value(), _ALGORITHM)
+def _get_secret() -> str:
+    return get_settings().secret_key.get_secret_value()
 
 
 def issue_token(user: User) -> str:
@@ -27,26 +28,36 @@ def issue_token(user: User) -> str:
         "iat": issued_at,
         "exp": issued_at + TOKEN_LIFETIME,
     }
-    return jwt.encode(claims, _load_signing_key(), _ALGORITHM)
+    return jwt.encode(claims, jwt.Key.load(_get_secret(), _ALGORITHM), _ALGORITHM)
 
 
 def create_unauthorized_error() -> ApiError:
     return ApiError(401, "unauthorized", "Sign in to continue.")
 
 
-def get_user_by_token(token: str) -> User:
-    """Raise a 401 error if `token` is malformed, forged or expired, or its account was deleted."""
+# A phone sends several requests for one screen, and decoding costs nearly as much as a query.
+@lru_cache(maxsize=10_000)
+def _decode_token(token: str, secret: str) -> tuple[UUID, float]:
+    """Return the user id and the expiry timestamp. A failure raises, so it is not cached."""
     try:
         claims = jwt.decode(
             token,
-            _load_signing_key(),
+            jwt.Key.load(secret, _ALGORITHM),
             algorithms=[_ALGORITHM],
             # `iat` is not verified: the clocks of two API hosts may differ.
             options={"require": ["exp", "sub"], "verify_iat": False},
         )
     except jwt.InvalidTokenError:
         raise create_unauthorized_error() from None
-    user = db.session.scalar(_SELECT_USER, {"user_id": UUID(claims["sub"])})
+    return UUID(claims["sub"]), claims["exp"]
+
+
+def get_user_by_token(token: str) -> User:
+    """Raise a 401 error if `token` is malformed, forged or expired, or its account was deleted."""
+    user_id, expiry_timestamp = _decode_token(token, _get_secret())
+    if expiry_timestamp <= get_utc_now().timestamp():
+        raise create_unauthorized_error()
+    user = db.session.scalar(_SELECT_USER, {"user_id": user_id})
     if user is None:
         # On this code, the app also erases the account's unsent writes.
         raise ApiError(401, "account_deleted", "Your account has been deleted.")
