@@ -7,7 +7,7 @@ import pytest
 from flask.testing import FlaskClient
 from flask_migrate import upgrade
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import event, text
+from sqlalchemy import Engine, event, text
 
 from dev.databases import create_database_if_missing, drop_database, get_sibling_database_url
 from dev.mail_sink import MailSink, find_free_port
@@ -156,8 +156,8 @@ def record_statements(app):
         def append_statement(connection, cursor, statement, *args):
             statements.append(statement)
 
-        event.listen(db.engine, "before_cursor_execute", append_statement)
+        event.listen(Engine, "before_cursor_execute", append_statement)
         yield statements
-        event.remove(db.engine, "before_cursor_execute", append_statement)
+        event.remove(Engine, "before_cursor_execute", append_statement)
 
     return record

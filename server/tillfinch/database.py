@@ -1,24 +1,21 @@
 """The SQLAlchemy extension, the declarative base and transaction hooks."""
 
-import time
-from collections.abc import Callable
+from collections.abc import Callable, Mapping
+from contextlib import AbstractContextManager
 from datetime import UTC, datetime
 from enum import StrEnum
-from typing import Any, ClassVar
+from typing import Any, ClassVar, cast
 
-import psycopg
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, MetaData, Text, event
-from sqlalchemy.exc import DisconnectionError, OperationalError
+from sqlalchemy import DateTime, Enum, Executable, MetaData, Result, Row, Text, event
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction
-from sqlalchemy.pool import ConnectionPoolEntry
 
 from tillfinch.config import Settings
+from tillfinch.connections import RoutingSession, build_engine_config, register_idle_ping
 
-CONNECT_TIMEOUT_SECONDS = 3
-MAX_UNCHECKED_IDLE_SECONDS = 1
-
+AnyRow = Row[*tuple[Any, ...]]
 GtinColumn = Text(collation="C")
 
 _AFTER_COMMIT_KEY = "after_commit_callbacks"
@@ -45,45 +42,18 @@ class Base(DeclarativeBase):
     }
 
 
-db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
-
-
-def _record_checkin_time(connection: object, entry: ConnectionPoolEntry) -> None:
-    entry.info["checkin_time"] = time.monotonic()
-
-
-def _ping_if_idle(
-    connection: psycopg.Connection, entry: ConnectionPoolEntry, proxy: object
-) -> None:
-    """Replace a connection that died while idle. `pool_pre_ping` would also ping busy ones."""
-    now = time.monotonic()
-    if now - entry.info.get("checkin_time", now) > MAX_UNCHECKED_IDLE_SECONDS:
-        try:
-            connection.execute("SELECT 1")
-            connection.rollback()
-        except psycopg.Error as error:
-            raise DisconnectionError from error
+db = SQLAlchemy(
+    metadata=Base.metadata, session_options={"class_": RoutingSession, "expire_on_commit": False}
+)
 
 
 def register_database(app: Flask, settings: Settings, statement_timeout_seconds: int) -> None:
     """A `statement_timeout_seconds` of 0 lets imports and tasks run for as long as they need."""
-    timeout_ms = statement_timeout_seconds * 1000
-    app.config["SQLALCHEMY_DATABASE_URI"] = settings.database_url
-    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
-        "pool_size": settings.database_pool_size,
-        "pool_timeout": CONNECT_TIMEOUT_SECONDS,
-        "hide_parameters": True,
-        "connect_args": {
-            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            "tcp_user_timeout": timeout_ms,
-            # Compiling a plan takes longer than running any of this application's statements.
-            "options": f"-c statement_timeout={timeout_ms} -c jit=off",
-        },
-    }
+    app.config.update(build_engine_config(settings, statement_timeout_seconds))
     db.init_app(app)
     with app.app_context():
-        event.listen(db.engine, "checkin", _record_checkin_time)
-        event.listen(db.engine, "checkout", _ping_if_idle)
+        for engine in db.engines.values():
+            register_idle_ping(engine)
 
 
 def require_database(app: Flask) -> None:
@@ -98,6 +68,21 @@ def require_database(app: Flask) -> None:
             ) from None
         # A pooled connection must not be shared with forked worker processes.
         db.engine.dispose()
+
+
+def allow_writing() -> AbstractContextManager[None]:
+    """A GET request can write only inside this context manager."""
+    return cast(RoutingSession, db.session()).allow_writing()
+
+
+def fetch_rows(statement: Executable, parameters: Mapping[str, object]) -> Result[*tuple[Any, ...]]:
+    """Run a SELECT of plain columns, without the cost of the ORM's result processing.
+
+    Build a frequent `statement` once, at import: building it costs about as much as running it.
+    """
+    session = db.session()
+    session.flush()
+    return session.connection().execute(statement, parameters)
 
 
 def get_utc_now() -> datetime:

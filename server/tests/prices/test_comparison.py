@@ -100,4 +100,4 @@ def test_statement_count_does_not_grow_with_stores(client, gtin, record_statemen
     with record_statements() as statements:
         get_comparison(client, gtin)
 
-    assert len(statements) == 3
+    assert len(statements) == 2

@@ -4,9 +4,10 @@ import pytest
 
 from tests.factories import ProductFactory
 from tests.prices.factories import PriceEntryFactory, StoreFactory
+from tillfinch.prices.comparison import get_latest_store_prices
 from tillfinch.prices.dates import get_today
 from tillfinch.prices.models import PriceStatus
-from tillfinch.prices.summary import get_average_prices, get_latest_store_prices
+from tillfinch.prices.summary import get_average_prices
 
 
 def get_summary(client, gtin, region="moscow"):

@@ -130,10 +130,10 @@ def test_member_without_a_region_parameter_gets_the_home_region(member_client):
     assert member_client.get(f"/products/{ProductFactory().id}").json["region"] == "moscow"
 
 
-def test_lookup_takes_at_most_four_statements(client, record_statements):
+def test_lookup_takes_one_statement(client, record_statements):
     product = ProductFactory(ingredients="E250, E440, E202")
 
     with record_statements() as statements:
         get_product(client, product)
 
-    assert len(statements) <= 4
+    assert len(statements) == 1

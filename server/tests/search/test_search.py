@@ -10,9 +10,8 @@ from tillfinch.database import db
 from tillfinch.products.models import ProductStatus
 from tillfinch.search.indexing import index_product
 
-# Planner settings, sorted tiers, word counts and tail; corrections, sorted tiers and tail; then
-# products, verdicts and prices.
-MAX_STATEMENT_COUNT = 10
+# Sorted tiers, word counts and tail; corrections, sorted tiers and tail; then the products.
+MAX_STATEMENT_COUNT = 7
 
 
 @pytest.fixture

@@ -17,7 +17,7 @@ from dev.processes import build_environment, run_gunicorn, run_redis, wait_until
 from tests.factories import ProductFactory
 from tests.system.tcp_proxy import TcpProxy
 from tillfinch.auth.tokens import issue_token
-from tillfinch.database import MAX_UNCHECKED_IDLE_SECONDS
+from tillfinch.connections import MAX_UNCHECKED_IDLE_SECONDS
 
 # The app's own timeout: an answer that takes longer never reaches the user.
 CLIENT_TIMEOUT_SECONDS = 10

@@ -1,8 +1,7 @@
 from tillfinch.auth.access import GUEST, MEMBER, find_current_user, get_current_user
 from tillfinch.prices import service
+from tillfinch.prices.comparison import get_price_comparison
 from tillfinch.prices.schemas import PriceComparison, PriceSubmission, SavedPrice
-from tillfinch.prices.summary import get_price_comparison
-from tillfinch.products.service import get_visible_product
 from tillfinch.regions.selection import resolve_region
 from tillfinch.routing import create_blueprint
 from tillfinch.schemas import GtinPath, RegionQuery
@@ -12,12 +11,7 @@ blueprint = create_blueprint("prices")
 
 @blueprint.get("/products/<gtin>/prices", security=GUEST, responses={200: PriceComparison})
 def list_prices(path: GtinPath, query: RegionQuery) -> PriceComparison:
-    viewer = find_current_user()
-    product = get_visible_product(path.gtin, viewer)
-    region = resolve_region(query.region)
-    if region is None:
-        return PriceComparison()
-    return get_price_comparison(product.id, region, viewer.id if viewer else None)
+    return get_price_comparison(path.gtin, resolve_region(query.region), find_current_user())
 
 
 @blueprint.post("/prices", security=MEMBER, responses={200: SavedPrice})

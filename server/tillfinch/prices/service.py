@@ -17,7 +17,7 @@ from tillfinch.prices.models import (
 )
 from tillfinch.prices.schemas import PriceSubmission
 from tillfinch.prices.summary import get_average_prices
-from tillfinch.products.service import get_visible_product
+from tillfinch.products.lookup import get_visible_product
 from tillfinch.regions.service import get_region
 from tillfinch.stores.service import get_or_create_store
 from tillfinch.users.models import User

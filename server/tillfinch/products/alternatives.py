@@ -6,13 +6,15 @@ from dataclasses import dataclass
 from sqlalchemy import bindparam, exists, select
 
 from tillfinch.additives.table import get_additive
-from tillfinch.database import db
-from tillfinch.prices.dates import get_window_start
-from tillfinch.prices.models import IS_VISIBLE, PriceEntry
+from tillfinch.database import AnyRow, fetch_rows
+from tillfinch.prices.models import PriceEntry
+from tillfinch.prices.summary import IS_COUNTED, get_window_parameters
+from tillfinch.products.lookup import get_visible_row, select_product
 from tillfinch.products.models import Product, ProductStatus
 from tillfinch.products.schemas import Alternative, AlternativeReason, ProductSummary
-from tillfinch.products.summaries import build_product_summaries
-from tillfinch.quality.service import get_verdict
+from tillfinch.products.summaries import FINDINGS, SELECT_SUMMARIES, convert_summary_row
+from tillfinch.quality.service import build_verdict
+from tillfinch.users.models import User
 
 MAX_ALTERNATIVES = 5
 MIN_RECOMMENDED_SCORE = 3
@@ -22,6 +24,9 @@ SCANNED_PRODUCT_LIMIT = 500
 COMPARED_PRODUCT_LIMIT = 40
 MAX_HAZARD = 3
 
+_HAZARD_COLUMNS = (Product.max_hazard, Product.additive_codes)
+_SELECT_PRODUCT = select_product(Product.id, Product.product_type, FINDINGS, *_HAZARD_COLUMNS)
+
 # The nested limits keep the work in two indexes: only the compared products' rows are read.
 _BEST_KNOWN = (
     select(Product.id, Product.popularity, Product.max_hazard)
@@ -30,19 +35,14 @@ _BEST_KNOWN = (
     .limit(SCANNED_PRODUCT_LIMIT)
     .subquery()
 )
-_HAS_PRICE = exists().where(
-    PriceEntry.gtin == _BEST_KNOWN.c.id,
-    PriceEntry.region_id == bindparam("region"),
-    PriceEntry.observed_at >= bindparam("window_start"),
-    IS_VISIBLE,
-)
+_HAS_PRICE = exists().where(PriceEntry.gtin == _BEST_KNOWN.c.id, IS_COUNTED)
 _COMPARED_IDS = (
     select(_BEST_KNOWN.c.id)
     .where(_BEST_KNOWN.c.max_hazard <= bindparam("max_hazard"), _HAS_PRICE)
     .order_by(_BEST_KNOWN.c.popularity.desc())
     .limit(COMPARED_PRODUCT_LIMIT)
 )
-_SELECT_CANDIDATES = select(Product).where(
+_SELECT_CANDIDATES = SELECT_SUMMARIES.add_columns(*_HAZARD_COLUMNS).where(
     Product.id.in_(_COMPARED_IDS),
     Product.id != bindparam("gtin"),
     Product.status == ProductStatus.ACTIVE,
@@ -57,14 +57,14 @@ class Standing:
     quality_score: float | None
 
 
-def _get_highest_hazard(product: Product) -> int | None:
+def _get_highest_hazard(product: AnyRow) -> int | None:
     """Return None if the composition, or the hazard of one of its additives, is unknown."""
     is_rated = all(get_additive(code) for code in product.additive_codes)
     return product.max_hazard if is_rated else None
 
 
-def _get_own_standing(product: Product) -> Standing:
-    verdict = get_verdict(product.id)
+def _get_own_standing(product: AnyRow) -> Standing:
+    verdict = build_verdict(product.findings)
     quality_score = 0 if verdict.blacklist else verdict.quality_score
     return Standing(_get_highest_hazard(product), quality_score)
 
@@ -88,15 +88,14 @@ def _find_reason(candidate: Standing, own: Standing) -> AlternativeReason | None
     return None
 
 
-def _find_candidates(product: Product, own: Standing, region: str) -> Sequence[Product]:
+def _find_candidates(product: AnyRow, own: Standing, region: str) -> Sequence[AnyRow]:
     parameters = {
         "gtin": product.id,
         "product_type": product.product_type,
         "max_hazard": MAX_HAZARD if own.hazard is None else own.hazard,
-        "region": region,
-        "window_start": get_window_start(),
+        **get_window_parameters(region),
     }
-    return db.session.scalars(_SELECT_CANDIDATES, parameters).all()
+    return fetch_rows(_SELECT_CANDIDATES, parameters).all()
 
 
 def _can_be_improved(own: Standing) -> bool:
@@ -114,16 +113,14 @@ def _get_sort_key(summary: ProductSummary, standing: Standing) -> tuple[float, .
     )
 
 
-def find_alternatives(product: Product, region: str) -> list[Alternative]:
-    if product.product_type is None:
-        return []
+def find_alternatives(gtin: str, region: str | None, viewer: User | None) -> list[Alternative]:
+    product = get_visible_row(_SELECT_PRODUCT, gtin, viewer)
     own_standing = _get_own_standing(product)
-    if not _can_be_improved(own_standing):
+    if region is None or product.product_type is None or not _can_be_improved(own_standing):
         return []
-    candidates = _find_candidates(product, own_standing, region)
     ranked_alternatives = []
-    summaries = build_product_summaries(candidates, region)
-    for candidate, summary in zip(candidates, summaries, strict=True):
+    for candidate in _find_candidates(product, own_standing, region):
+        summary = convert_summary_row(candidate)
         standing = Standing(_get_highest_hazard(candidate), summary.quality_score)
         reason = _find_reason(standing, own_standing)
         if reason and not summary.blacklisted:

@@ -68,9 +68,9 @@ class Product(Base):
     )
     submitted_at: Mapped[datetime | None]
 
-    @property
-    def rating_avg(self) -> float | None:
-        """The mean number of stars, rounded half-up to one decimal."""
-        if self.rating_count == 0:
-            return None
-        return divide_half_up(self.rating_sum * 10, self.rating_count) / 10
+
+def compute_rating_average(rating_sum: int, rating_count: int) -> float | None:
+    """Return the mean number of stars, rounded half-up to one decimal."""
+    if rating_count == 0:
+        return None
+    return divide_half_up(rating_sum * 10, rating_count) / 10

@@ -12,8 +12,7 @@ blueprint = create_blueprint("products")
 @blueprint.get("/products/<gtin>", security=GUEST, responses={200: ProductDetail})
 def get_product(path: GtinPath, query: RegionQuery) -> ProductDetail:
     """The check digit is not tested: a Data Matrix code is looked up as it was read."""
-    product = service.get_visible_product(path.gtin, find_current_user())
-    return service.build_product_detail(product, resolve_region(query.region))
+    return service.get_product_detail(path.gtin, resolve_region(query.region), find_current_user())
 
 
 @blueprint.get("/products/<gtin>/status", security=GUEST, responses={200: GtinStatus})
@@ -23,6 +22,5 @@ def get_gtin_status(path: GtinPath) -> GtinStatus:
 
 @blueprint.get("/products/<gtin>/alternatives", security=GUEST, responses={200: AlternativeList})
 def list_alternatives(path: GtinPath, query: RegionQuery) -> AlternativeList:
-    product = service.get_visible_product(path.gtin, find_current_user())
     region = resolve_region(query.region)
-    return AlternativeList(items=find_alternatives(product, region) if region else [])
+    return AlternativeList(items=find_alternatives(path.gtin, region, find_current_user()))

@@ -1,47 +1,42 @@
-from sqlalchemy import bindparam, select
-
 from tillfinch.additives.extraction import find_additive_mentions
-from tillfinch.database import db
-from tillfinch.errors import ApiError
-from tillfinch.prices.schemas import PriceSummary
-from tillfinch.prices.summary import get_price_summary
+from tillfinch.database import AnyRow
+from tillfinch.prices.comparison import LOWEST_PRICE
+from tillfinch.prices.schemas import LowestPrice, PriceSummary
+from tillfinch.prices.summary import DAILY_PRICE_TOTALS, build_history, get_window_parameters
 from tillfinch.products.composition import describe_additives, split_composition
+from tillfinch.products.lookup import find_product, get_visible_row, select_product
 from tillfinch.products.models import Product, ProductStatus
 from tillfinch.products.schemas import GtinStatus, ProductDetail
-from tillfinch.products.summaries import build_product_summary
-from tillfinch.quality.service import get_verdict
+from tillfinch.products.summaries import SUMMARY_COLUMNS, build_summary
+from tillfinch.quality.service import build_verdict, get_verdict
 from tillfinch.users.models import User
 
-# Built once: constructing a statement costs about as much as running it.
-_SELECT_PRODUCT = select(Product).where(Product.id == bindparam("gtin"))
+_SELECT_DETAIL = select_product(
+    *SUMMARY_COLUMNS,
+    *(Product.manufacturer, Product.source, Product.attribution, Product.ingredients),
+    *(DAILY_PRICE_TOTALS, LOWEST_PRICE),
+)
 
 
-def _find_product(gtin: str) -> Product | None:
-    return db.session.scalar(_SELECT_PRODUCT, {"gtin": gtin})
+def _build_price_summary(product: AnyRow) -> PriceSummary:
+    average_minor, history = build_history(product.daily_price_totals)
+    summary = PriceSummary(average_minor=average_minor, history=history)
+    if product.lowest_price:
+        amount_minor, store_name, summary.store_count = product.lowest_price
+        summary.lowest = LowestPrice(amount_minor=amount_minor, store_name=store_name)
+    return summary
 
 
-def _is_visible_to(product: Product, viewer: User | None) -> bool:
-    if product.status is ProductStatus.PENDING and viewer is not None:
-        return viewer.is_moderator or viewer.id == product.submitted_by_id
-    return product.status is ProductStatus.ACTIVE
-
-
-def get_visible_product(gtin: str, viewer: User | None) -> Product:
-    product = _find_product(gtin)
-    if product is None or not _is_visible_to(product, viewer):
-        raise ApiError(404, "product_not_found", "This product isn't in the catalogue.")
-    return product
-
-
-def build_product_detail(product: Product, region: str | None) -> ProductDetail:
-    verdict = get_verdict(product.id)
-    prices = get_price_summary(product.id, region) if region else PriceSummary()
+def get_product_detail(gtin: str, region: str | None, viewer: User | None) -> ProductDetail:
+    product = get_visible_row(_SELECT_DETAIL, gtin, viewer, **get_window_parameters(region))
+    verdict = build_verdict(product.findings)
+    prices = _build_price_summary(product)
     # Detected anew, so that the list and the highlights agree with the current additive table.
     ingredients = product.ingredients or ""
     mentions = find_additive_mentions(ingredients)
     additive_codes = list(dict.fromkeys(mention.code for mention in mentions))
     return ProductDetail(
-        **dict(build_product_summary(product, verdict, prices.average_minor)),
+        **dict(build_summary(product, verdict, prices.average_minor)),
         manufacturer=product.manufacturer,
         image_url=product.image_url,
         status=product.status,
@@ -59,7 +54,7 @@ def build_product_detail(product: Product, region: str | None) -> ProductDetail:
 
 
 def get_gtin_status(gtin: str) -> GtinStatus:
-    product = _find_product(gtin)
+    product = find_product(gtin)
     return GtinStatus(
         blacklist=get_verdict(gtin).blacklist,
         awaiting_review=product is not None and product.status is ProductStatus.PENDING,

@@ -1,23 +1,38 @@
-from collections.abc import Sequence
+"""Products as lists show them, each list in one statement."""
 
-from tillfinch.prices.summary import get_average_prices
-from tillfinch.products.models import Product
+from collections.abc import Collection, Sequence
+
+from sqlalchemy import any_, bindparam, select
+
+from tillfinch.database import AnyRow, fetch_rows
+from tillfinch.prices.summary import PRICE_TOTALS, compute_average, get_window_parameters
+from tillfinch.products.models import Product, ProductStatus, compute_rating_average
 from tillfinch.products.schemas import ProductSummary
 from tillfinch.quality.schemas import Verdict
-from tillfinch.quality.service import get_verdicts
+from tillfinch.quality.service import build_verdict, select_findings
+
+FINDINGS = select_findings(Product.id)
+SUMMARY_COLUMNS = (
+    *(Product.id, Product.name, Product.brand, Product.category),
+    *(Product.thumbnail_url, Product.image_url, Product.rating_sum, Product.rating_count),
+    FINDINGS,
+)
+SELECT_SUMMARIES = select(*SUMMARY_COLUMNS, PRICE_TOTALS)
+
+_SELECT_BY_GTINS = SELECT_SUMMARIES.where(Product.id == any_(bindparam("gtins")))
+_SELECT_ACTIVE_BY_GTINS = _SELECT_BY_GTINS.where(Product.status == ProductStatus.ACTIVE)
 
 
-def build_product_summary(
-    product: Product, verdict: Verdict, average_minor: int | None
-) -> ProductSummary:
+def build_summary(row: AnyRow, verdict: Verdict, average_minor: int | None) -> ProductSummary:
+    """`row` has `SUMMARY_COLUMNS`."""
     return ProductSummary(
-        id=product.id,
-        name=product.name,
-        brand=product.brand,
-        category=product.category,
-        thumbnail_url=product.thumbnail_url or product.image_url,
-        rating_avg=product.rating_avg,
-        rating_count=product.rating_count,
+        id=row.id,
+        name=row.name,
+        brand=row.brand,
+        category=row.category,
+        thumbnail_url=row.thumbnail_url or row.image_url,
+        rating_avg=compute_rating_average(row.rating_sum, row.rating_count),
+        rating_count=row.rating_count,
         avg_price=average_minor,
         quality_score=verdict.quality_score,
         blacklisted=bool(verdict.blacklist),
@@ -25,16 +40,21 @@ def build_product_summary(
     )
 
 
-def build_product_summaries(
-    products: Sequence[Product], region: str | None
-) -> list[ProductSummary]:
-    """Summarise `products` in at most two statements. Without a `region` there are no prices."""
-    if not products:
+def convert_summary_row(row: AnyRow) -> ProductSummary:
+    """`row` has the columns of `SELECT_SUMMARIES`."""
+    return build_summary(row, build_verdict(row.findings), compute_average(row.price_totals))
+
+
+def get_summaries(gtins: Collection[str]) -> dict[str, ProductSummary]:
+    """Return the products of `gtins` in any status, without prices."""
+    rows = fetch_rows(_SELECT_BY_GTINS, {"gtins": list(gtins), **get_window_parameters(None)})
+    return {row.id: convert_summary_row(row) for row in rows}
+
+
+def list_active_summaries(gtins: Sequence[str], region: str | None) -> list[ProductSummary]:
+    """Return the active products among `gtins`, in the same order."""
+    if not gtins:
         return []
-    gtins = [product.id for product in products]
-    verdicts = get_verdicts(gtins)
-    averages = get_average_prices(gtins, region) if region else {}
-    return [
-        build_product_summary(product, verdicts[product.id], averages.get(product.id))
-        for product in products
-    ]
+    parameters = {"gtins": list(gtins), **get_window_parameters(region)}
+    rows = fetch_rows(_SELECT_ACTIVE_BY_GTINS, parameters).all()
+    return sorted(map(convert_summary_row, rows), key=lambda summary: gtins.index(summary.id))

@@ -6,7 +6,7 @@ import structlog
 from sqlalchemy import select
 
 from tillfinch.config import get_settings
-from tillfinch.database import db, get_utc_now
+from tillfinch.database import allow_writing, db, get_utc_now
 from tillfinch.events.publishing import AccountTopic, publish_account_change
 from tillfinch.receipts import preferences
 from tillfinch.receipts.failures import FetchFailure, ReceiptLookupError
@@ -96,7 +96,8 @@ def fail_overdue_fetches() -> None:
 def settle_overdue_fetches(receipts: Iterable[Receipt]) -> None:
     """Time out `receipts` on read, since no sweep runs while the worker is down."""
     if any(receipt.is_fetch_overdue for receipt in receipts):
-        fail_overdue_fetches()
+        with allow_writing():
+            fail_overdue_fetches()
 
 
 def _lock_fetching_receipt(receipt_id: int) -> Receipt | None:

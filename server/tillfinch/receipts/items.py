@@ -8,7 +8,7 @@ from uuid import UUID
 from tillfinch.categories import Category
 from tillfinch.errors import ApiError
 from tillfinch.money import MAX_AMOUNT_MINOR, divide_half_up
-from tillfinch.products.service import get_visible_product
+from tillfinch.products.lookup import get_visible_product
 from tillfinch.receipts import preferences
 from tillfinch.receipts.allocation import prorate_item_sums
 from tillfinch.receipts.fiscal_documents import MAX_ITEM_COUNT, FiscalItem

@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 
-from tillfinch.prices.summary import get_latest_store_prices
+from tillfinch.prices.comparison import get_latest_store_prices
 from tillfinch.receipts.models import PURCHASE_OP_TYPE, Receipt, ReceiptItem
 from tillfinch.receipts.schemas import ComparedItem, ReceiptSavings
 from tillfinch.stores.names import get_store_name_key

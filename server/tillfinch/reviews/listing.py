@@ -1,110 +1,106 @@
 """Pages of reviews, each built in a constant number of statements."""
 
-from collections.abc import Sequence
+from typing import Any
 
-from sqlalchemy import any_, bindparam, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    SQLColumnExpression,
+    bindparam,
+    exists,
+    func,
+    select,
+)
 
-from tillfinch.database import db
+from tillfinch.database import AnyRow, fetch_rows
 from tillfinch.moderation.models import Flag
-from tillfinch.products.models import Product
-from tillfinch.products.summaries import build_product_summaries
+from tillfinch.products.lookup import get_visible_row, select_product
+from tillfinch.products.models import Product, compute_rating_average
+from tillfinch.products.summaries import get_summaries
 from tillfinch.reviews.models import IS_VISIBLE, Review, StarCount, Thanks
-from tillfinch.reviews.schemas import OwnReview, OwnReviewPage, ProductReviewPage, ReviewDetail
+from tillfinch.reviews.schemas import (
+    OwnReview,
+    OwnReviewPage,
+    ProductReviewPage,
+    ReviewAuthor,
+    ReviewDetail,
+)
 from tillfinch.schemas import PAGE_SIZE, Page, PageQuery
 from tillfinch.users.models import User
 
-_MOST_THANKED_FIRST = (Review.thanks_count.desc(), Review.created_at.desc(), Review.id.desc())
-# The subquery skips the earlier pages in the index alone, without reading their rows.
-_SELECT_PAGE_IDS = (
-    select(Review.id)
-    .where(Review.product_id == bindparam("gtin"), IS_VISIBLE)
-    .order_by(*_MOST_THANKED_FIRST)
-    .offset(bindparam("offset"))
-    .limit(PAGE_SIZE + 1)
+_IS_OWN = (Review.user_id == bindparam("viewer_id")) & ~Review.is_deleted
+_HAS_GTIN = Review.product_id == bindparam("gtin")
+
+_STAR_COUNTS = (
+    select(func.json_object_agg(StarCount.stars, StarCount.review_count))
+    .where(StarCount.product_id == Product.id)
+    .label("star_counts")
 )
-_SELECT_PAGE = (
-    select(Review)
-    .where(Review.id.in_(_SELECT_PAGE_IDS))
-    .options(joinedload(Review.author))
-    .order_by(*_MOST_THANKED_FIRST)
-)
-_SELECT_THANKED_IDS = select(Thanks.review_id).where(
-    Thanks.review_id == any_(bindparam("review_ids")), Thanks.user_id == bindparam("user_id")
-)
-_SELECT_REPORTED_IDS = select(Flag.review_id).where(
-    Flag.review_id == any_(bindparam("review_ids")), Flag.user_id == bindparam("user_id")
-)
-_SELECT_STAR_COUNTS = select(StarCount.stars, StarCount.review_count).where(
-    StarCount.product_id == bindparam("gtin")
-)
-_SELECT_OWN_REVIEW = select(Review).where(
-    Review.user_id == bindparam("user_id"),
-    Review.product_id == bindparam("gtin"),
-    ~Review.is_deleted,
+_SELECT_PRODUCT = select_product(
+    *(Product.rating_sum, Product.rating_count, _STAR_COUNTS),
+    exists().where(_HAS_GTIN, _IS_OWN).label("has_own_review"),
 )
 
+_IS_THANKED = exists().where(
+    Thanks.review_id == Review.id, Thanks.user_id == bindparam("viewer_id")
+)
+_IS_REPORTED = exists().where(Flag.review_id == Review.id, Flag.user_id == bindparam("viewer_id"))
+_SELECT_REVIEWS = select(
+    *(Review.id, Review.product_id, Review.user_id, Review.stars, Review.text, Review.purchased),
+    *(Review.thanks_count, Review.status, Review.created_at, Review.updated_at),
+    *(User.display_name, User.is_expert.label("is_expert")),
+    *(_IS_THANKED.label("is_thanked"), _IS_REPORTED.label("is_reported")),
+).outerjoin(Review.author)
+_SELECT_OWN_REVIEW = _SELECT_REVIEWS.where(_HAS_GTIN, _IS_OWN)
 
-def list_product_reviews(
-    product: Product, viewer: User | None, query: PageQuery
-) -> ProductReviewPage:
-    items = _list_visible_reviews(product, query)
-    if viewer and items:
-        _mark_viewer_reactions(items, viewer)
+
+def _select_page(condition: ColumnElement[bool], *order: SQLColumnExpression[Any]) -> Executable:
+    """The subquery skips the earlier pages without reading their rows."""
+    page_ids = (
+        select(Review.id)
+        .where(condition)
+        .order_by(*order)
+        .offset(bindparam("offset"))
+        .limit(PAGE_SIZE + 1)
+    )
+    return _SELECT_REVIEWS.where(Review.id.in_(page_ids)).order_by(*order)
+
+
+_SELECT_MOST_THANKED = _select_page(
+    _HAS_GTIN & IS_VISIBLE, Review.thanks_count.desc(), Review.created_at.desc(), Review.id.desc()
+)
+_SELECT_OWN_NEWEST = _select_page(_IS_OWN, Review.created_at.desc(), Review.id)
+
+
+def _convert_review_row(row: AnyRow) -> ReviewDetail:
+    author = ReviewAuthor.model_validate(row) if row.user_id else None
+    return ReviewDetail(**row._asdict(), author=author)
+
+
+def _fetch_reviews(statement: Executable, **parameters: object) -> list[ReviewDetail]:
+    return [_convert_review_row(row) for row in fetch_rows(statement, parameters).all()]
+
+
+def list_product_reviews(gtin: str, viewer: User | None, query: PageQuery) -> ProductReviewPage:
+    product = get_visible_row(_SELECT_PRODUCT, gtin, viewer)
+    parameters = {"gtin": gtin, "viewer_id": viewer.id if viewer else None}
+    items, own_reviews = [], []
+    if query.offset < product.rating_count:
+        items = _fetch_reviews(_SELECT_MOST_THANKED, offset=query.offset, **parameters)
+    if product.has_own_review:
+        own_reviews = _fetch_reviews(_SELECT_OWN_REVIEW, **parameters)
+    star_counts = product.star_counts or {}
     return ProductReviewPage(
         **dict(Page.from_lookahead(items, query.page)),
-        rating_avg=product.rating_avg,
+        rating_avg=compute_rating_average(product.rating_sum, product.rating_count),
         rating_count=product.rating_count,
-        star_counts=_get_star_counts(product),
-        own_review=_find_own_review(product.id, viewer) if viewer else None,
+        star_counts=[star_counts.get(str(stars), 0) for stars in range(1, 6)],
+        own_review=own_reviews[0] if own_reviews else None,
     )
-
-
-def _list_visible_reviews(product: Product, query: PageQuery) -> list[ReviewDetail]:
-    if query.offset >= product.rating_count:
-        return []
-    reviews = db.session.scalars(_SELECT_PAGE, {"gtin": product.id, "offset": query.offset})
-    return [ReviewDetail.model_validate(review) for review in reviews]
-
-
-def _mark_viewer_reactions(items: Sequence[ReviewDetail], viewer: User) -> None:
-    parameters = {"review_ids": [item.id for item in items], "user_id": viewer.id}
-    thanked_ids = set(db.session.scalars(_SELECT_THANKED_IDS, parameters))
-    reported_ids = set(db.session.scalars(_SELECT_REPORTED_IDS, parameters))
-    for item in items:
-        item.is_thanked = item.id in thanked_ids
-        item.is_reported = item.id in reported_ids
-
-
-def _get_star_counts(product: Product) -> list[int]:
-    counts: dict[int, int] = {}
-    if product.rating_count > 0:
-        counts = dict(db.session.execute(_SELECT_STAR_COUNTS, {"gtin": product.id}).all())
-    return [counts.get(stars, 0) for stars in range(1, 6)]
-
-
-def _find_own_review(gtin: str, viewer: User) -> ReviewDetail | None:
-    review = db.session.scalar(_SELECT_OWN_REVIEW, {"gtin": gtin, "user_id": viewer.id})
-    return ReviewDetail.model_validate(review) if review else None
 
 
 def list_own_reviews(user: User, query: PageQuery) -> OwnReviewPage:
-    page_ids = (
-        select(Review.id)
-        .filter_by(user_id=user.id, is_deleted=False)
-        .order_by(Review.created_at.desc(), Review.id)
-        .offset(query.offset)
-        .limit(PAGE_SIZE + 1)
-    )
-    reviews = db.session.scalars(
-        select(Review)
-        .where(Review.id.in_(page_ids))
-        .options(joinedload(Review.product, innerjoin=True))
-        .order_by(Review.created_at.desc(), Review.id)
-    ).all()
-    products = build_product_summaries([review.product for review in reviews], region=None)
-    items = [
-        OwnReview(review=ReviewDetail.model_validate(review), product=product)
-        for review, product in zip(reviews, products, strict=True)
-    ]
+    reviews = _fetch_reviews(_SELECT_OWN_NEWEST, viewer_id=user.id, offset=query.offset)
+    products = get_summaries({review.product_id for review in reviews})
+    items = [OwnReview(review=review, product=products[review.product_id]) for review in reviews]
     return OwnReviewPage.from_lookahead(items, query.page)

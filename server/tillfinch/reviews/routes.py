@@ -1,5 +1,4 @@
 from tillfinch.auth.access import GUEST, MEMBER, find_current_user, get_current_user
-from tillfinch.products.service import get_visible_product
 from tillfinch.reviews import listing, service
 from tillfinch.reviews.schemas import (
     OwnReviewPage,
@@ -16,8 +15,7 @@ blueprint = create_blueprint("reviews")
 
 @blueprint.get("/products/<gtin>/reviews", security=GUEST, responses={200: ProductReviewPage})
 def list_product_reviews(path: GtinPath, query: PageQuery) -> ProductReviewPage:
-    viewer = find_current_user()
-    return listing.list_product_reviews(get_visible_product(path.gtin, viewer), viewer, query)
+    return listing.list_product_reviews(path.gtin, find_current_user(), query)
 
 
 @blueprint.post("/reviews", security=MEMBER, responses={200: ReviewDetail})

@@ -14,7 +14,7 @@ from tillfinch.events.publishing import (
     publish_moderation_change,
     publish_product_change,
 )
-from tillfinch.products.service import get_visible_product
+from tillfinch.products.lookup import get_visible_product
 from tillfinch.reviews.counters import track_review_change
 from tillfinch.reviews.models import Review, ReviewStatus, Thanks
 from tillfinch.reviews.notices import create_product_notice

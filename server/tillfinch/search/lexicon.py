@@ -5,7 +5,7 @@ from typing import NamedTuple
 
 from sqlalchemy import text
 
-from tillfinch.database import db
+from tillfinch.database import fetch_rows
 from tillfinch.search.tokens import MAX_INDEXED_PREFIX_LENGTH
 from tillfinch.search.words import is_cyrillic
 
@@ -59,7 +59,7 @@ class Frequencies(NamedTuple):
 def load_frequencies(words: list[str], prefix: str) -> Frequencies:
     is_long_prefix = len(prefix) > MAX_INDEXED_PREFIX_LENGTH
     limit = MAX_LONG_PREFIX_COMPLETIONS if is_long_prefix else MAX_SHORT_PREFIX_COMPLETIONS
-    rows = db.session.execute(
+    rows = fetch_rows(
         _SELECT_FREQUENCIES,
         {
             "words": words,
@@ -85,7 +85,7 @@ def find_corrections(word: str, *, is_prefix: bool, limit: int) -> dict[str, int
         "last_character": _LAST_CHARACTER,
         "limit": limit,
     }
-    return dict(db.session.execute(_SELECT_CORRECTIONS, parameters).all())
+    return dict(fetch_rows(_SELECT_CORRECTIONS, parameters).all())
 
 
 def generate_edits(word: str) -> list[str]:

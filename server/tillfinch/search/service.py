@@ -1,17 +1,13 @@
 import re
 from contextlib import suppress
 
-from sqlalchemy import any_, bindparam, select
-
 from tillfinch.categories import Category
-from tillfinch.database import db
 from tillfinch.gtin import normalize_gtin
-from tillfinch.products.models import Product, ProductStatus
-from tillfinch.products.summaries import build_product_summaries
+from tillfinch.products.summaries import list_active_summaries
 from tillfinch.schemas import PAGE_SIZE
 from tillfinch.search.corrections import correct_query
 from tillfinch.search.lexicon import Frequencies, load_frequencies
-from tillfinch.search.matching import configure_planner, match_sorted_tiers, match_tail_tiers
+from tillfinch.search.matching import match_sorted_tiers, match_tail_tiers
 from tillfinch.search.queries import TextQuery
 from tillfinch.search.schemas import SearchPage
 from tillfinch.search.tail_planning import plan_tail_scans
@@ -19,10 +15,6 @@ from tillfinch.tabular.cells import parse_gtin
 from tillfinch.tabular.errors import RowError
 
 MAX_PAGE = 50
-
-_SELECT_ACTIVE_PRODUCTS = select(Product).where(
-    Product.id == any_(bindparam("gtins")), Product.status == ProductStatus.ACTIVE
-)
 
 
 def search_products(
@@ -34,9 +26,8 @@ def search_products(
     gtins = _match_barcode(query_text, category) or _match_text(
         TextQuery.parse(query_text, category), limit=page_end + 1
     )
-    products = _load_active_products(gtins[page_end - PAGE_SIZE : page_end])
     return SearchPage(
-        items=build_product_summaries(products, region),
+        items=list_active_summaries(gtins[page_end - PAGE_SIZE : page_end], region),
         next_page=page + 1 if len(gtins) > page_end and page < MAX_PAGE else None,
     )
 
@@ -52,7 +43,7 @@ def _match_barcode(query_text: str, category: Category | None) -> list[str]:
         gtins.append(parse_gtin(digits))
     return [
         product.id
-        for product in _load_active_products(list(dict.fromkeys(gtins)))
+        for product in list_active_summaries(gtins, region=None)
         if category in (None, product.category)
     ]
 
@@ -64,7 +55,6 @@ def _match_text(query: TextQuery, limit: int) -> list[str]:
     """
     if not (query.prefix or query.category):
         return []
-    configure_planner()
     gtins = match_sorted_tiers(query.build_conditions(), query.build_boosts(), limit)
     if len(gtins) == limit:
         return gtins
@@ -84,11 +74,3 @@ def _match_all_tiers(query: TextQuery, frequencies: Frequencies, limit: int) -> 
     if len(gtins) < limit:
         gtins += match_tail_tiers(plan_tail_scans(query, frequencies), limit - len(gtins))
     return gtins
-
-
-def _load_active_products(gtins: list[str]) -> list[Product]:
-    """Return the active products among `gtins`, in the same order."""
-    if not gtins:
-        return []
-    products = db.session.scalars(_SELECT_ACTIVE_PRODUCTS, {"gtins": gtins})
-    return sorted(products, key=lambda product: gtins.index(product.id))

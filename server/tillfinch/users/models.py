@@ -3,6 +3,7 @@ from enum import StrEnum
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, func
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tillfinch.database import Base
@@ -30,11 +31,10 @@ class User(Base):
     thanks_received: Mapped[int] = mapped_column(server_default="0")
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
 
-    @property
+    @hybrid_property
     def is_expert(self) -> bool:
-        return (
-            self.review_count >= EXPERT_REVIEW_COUNT and self.thanks_received >= EXPERT_THANKS_COUNT
-        )
+        has_enough_reviews = self.review_count >= EXPERT_REVIEW_COUNT
+        return has_enough_reviews & (self.thanks_received >= EXPERT_THANKS_COUNT)
 
     @property
     def is_moderator(self) -> bool:
