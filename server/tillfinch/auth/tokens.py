@@ -7,7 +7,7 @@ from sqlalchemy import bindparam, select
 
 from tillfinch.config import get_settings
 from tillfinch.database import db, get_utc_now
-from tillfinch.errors import ApiError
+from tillfinch.errors import ApiError, create_account_deleted_error
 from tillfinch.users.models import User
 
 TOKEN_LIFETIME = timedelta(days=90)
@@ -59,6 +59,5 @@ def get_user_by_token(token: str) -> User:
         raise create_unauthorized_error()
     user = db.session.scalar(_SELECT_USER, {"user_id": user_id})
     if user is None:
-        # On this code, the app also erases the account's unsent writes.
-        raise ApiError(401, "account_deleted", "Your account has been deleted.")
+        raise create_account_deleted_error()
     return user
