@@ -1,9 +1,11 @@
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { Icon, type IconName } from "@components/media/Icon";
+import { InlineIcon } from "@components/media/InlineIcon";
 import { AppText } from "@components/typography/AppText";
 import { opacities, radii, sizes, spacing, type ColorName } from "@constants/theme";
 import { useTheme } from "@contexts/ThemeContext";
+import { useLayoutSize } from "@hooks/useLayoutSize";
 
 import { Touchable } from "./Touchable";
 
@@ -20,6 +22,7 @@ export type ButtonProps = {
   onPress: () => void;
   variant?: keyof typeof variants;
   size?: "regular" | "small";
+  /** Left out when the text is large. */
   icon?: IconName;
   trailingIcon?: IconName;
   isLoading?: boolean;
@@ -40,6 +43,7 @@ export function Button(props: ButtonProps) {
     disabled,
   } = props;
   const { colors } = useTheme();
+  const { isLargeText } = useLayoutSize();
   const { foreground, background } = variants[variant];
   const iconSize = size === "small" ? 16 : 20;
 
@@ -62,7 +66,7 @@ export function Button(props: ButtonProps) {
           <ActivityIndicator color={colors[foreground]} />
         </View>
       ) : (
-        icon && <Icon name={icon} size={iconSize} color={foreground} />
+        icon && !isLargeText && <Icon name={icon} size={iconSize} color={foreground} />
       )}
       <AppText
         variant={size === "small" ? "small" : "body"}
@@ -73,7 +77,7 @@ export function Button(props: ButtonProps) {
       >
         {label}
       </AppText>
-      {trailingIcon && <Icon name={trailingIcon} size={iconSize} color={foreground} />}
+      {trailingIcon && <InlineIcon name={trailingIcon} size={iconSize} color={foreground} />}
     </Touchable>
   );
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
-import { Icon, type IconName } from "@components/media/Icon";
+import type { IconName } from "@components/media/Icon";
+import { InlineIcon } from "@components/media/InlineIcon";
 import { AppText } from "@components/typography/AppText";
 import { radii, sizes, spacing } from "@constants/theme";
 import { useTheme } from "@contexts/ThemeContext";
@@ -51,7 +52,7 @@ export function Chip(props: ChipProps) {
         ]}
       >
         {dotColor !== undefined && <View style={[styles.dot, { backgroundColor: dotColor }]} />}
-        {icon && <Icon name={icon} size={16} color={foreground} />}
+        {icon && <InlineIcon name={icon} size={16} color={foreground} />}
         <AppText
           variant={size === "small" ? "caption" : "small"}
           weight="medium"
@@ -60,7 +61,7 @@ export function Chip(props: ChipProps) {
         >
           {label}
         </AppText>
-        {trailingIcon && <Icon name={trailingIcon} size={16} color={foreground} />}
+        {trailingIcon && <InlineIcon name={trailingIcon} size={16} color={foreground} />}
       </View>
     </Touchable>
   );

@@ -1,6 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
-import { Icon, type IconName } from "@components/media/Icon";
+import type { IconName } from "@components/media/Icon";
+import { InlineIcon } from "@components/media/InlineIcon";
 import { AppText } from "@components/typography/AppText";
 import { radii, spacing, tones, type Tone } from "@constants/theme";
 import { useTheme } from "@contexts/ThemeContext";
@@ -14,7 +15,7 @@ export function Badge({ label, tone = "primary", icon, style }: BadgeProps) {
     // The outer row keeps the pill at its text's width in a column, and leaves alignment to a parent row.
     <View style={[styles.container, style]}>
       <View style={[styles.pill, { backgroundColor: colors[tint] }]}>
-        {icon && <Icon name={icon} size={14} color={foreground} />}
+        {icon && <InlineIcon name={icon} size={14} color={foreground} />}
         <AppText variant="caption" weight="semibold" color={foreground} style={styles.label}>
           {label}
         </AppText>

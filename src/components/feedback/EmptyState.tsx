@@ -6,6 +6,7 @@ import { Avatar } from "@components/media/Avatar";
 import type { IconName } from "@components/media/Icon";
 import { AppText } from "@components/typography/AppText";
 import { spacing, type Tone } from "@constants/theme";
+import { useLayoutSize } from "@hooks/useLayoutSize";
 
 type EmptyStateProps = PropsWithChildren<{
   icon: IconName;
@@ -27,11 +28,19 @@ export function EmptyState({
   isCompact,
   children,
 }: EmptyStateProps) {
+  const { isLargeText, isNarrow } = useLayoutSize();
+  // A smaller icon keeps the action in view.
+  const hasLargeIcon = !isCompact && !isLargeText && !isNarrow;
   return (
-    <View style={isCompact ? styles.compactContainer : styles.container}>
+    <View
+      style={[
+        isCompact ? styles.compactContainer : styles.container,
+        hasLargeIcon && styles.spaciousContainer,
+      ]}
+    >
       <View style={styles.texts}>
-        <View style={!isCompact && styles.illustration}>
-          <Avatar icon={icon} tone={tone} size={isCompact ? 56 : 112} />
+        <View style={hasLargeIcon && styles.illustration}>
+          <Avatar icon={icon} tone={tone} size={hasLargeIcon ? 112 : 56} />
         </View>
         <AppText variant={isCompact ? "heading" : "title"} role="heading" align="center">
           {title}
@@ -47,7 +56,8 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.xl, paddingTop: 56, paddingBottom: spacing.md },
+  container: { gap: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.md },
+  spaciousContainer: { gap: spacing.xl, paddingTop: 56 },
   compactContainer: { gap: spacing.lg, paddingVertical: spacing.sm },
   texts: { alignItems: "center", gap: spacing.sm, paddingHorizontal: spacing.sm },
   illustration: { marginBottom: spacing.md },

@@ -5,6 +5,7 @@ import { Icon, type IconName } from "@components/media/Icon";
 import { AppText } from "@components/typography/AppText";
 import { radii, sizes, spacing, tones, type Tone } from "@constants/theme";
 import { useTheme } from "@contexts/ThemeContext";
+import { useLayoutSize } from "@hooks/useLayoutSize";
 
 type NoticeProps = {
   title: string;
@@ -18,11 +19,12 @@ type NoticeProps = {
 /** A tinted card with a bold line and an explanation. */
 export function Notice({ title, message, tone = "primary", icon, onPress }: NoticeProps) {
   const { colors } = useTheme();
+  const { isLargeText } = useLayoutSize();
   const { foreground, tint } = tones[tone];
   const style = [styles.notice, { backgroundColor: colors[tint] }];
   const content = (
     <>
-      {icon && <Icon name={icon} color={foreground} />}
+      {icon && !isLargeText && <Icon name={icon} color={foreground} />}
       <View style={styles.texts}>
         <AppText
           variant={icon ? "small" : "body"}

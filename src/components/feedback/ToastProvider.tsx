@@ -10,8 +10,7 @@ import { Toast, type ToastOptions } from "./Toast";
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
 const LONG_MESSAGE_LENGTH = 50;
-/** Clears the tab bar and a screen's bottom bar. */
-const BOTTOM_OFFSET = 84;
+
 /** Clears the Offline banner and the title bar. */
 const TOP_OFFSET = 84;
 
@@ -19,11 +18,15 @@ type ShowToast = (options: ToastOptions | null) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
+/** Sets the height of the focused screen's bottom bar above the safe area, which toasts clear. */
+export const SetBottomBarHeightContext = createContext<((height: number) => void) | null>(null);
+
 /** Shows one toast at a time, above the screens, the sheets and the keyboard. */
 export function ToastProvider({ children }: PropsWithChildren) {
   const { haptics } = useDevice();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [bottomBarHeight, setBottomBarHeight] = useState(0);
 
   useEffect(() => {
     if (!toast) return;
@@ -39,12 +42,12 @@ export function ToastProvider({ children }: PropsWithChildren) {
 
   const positionStyles = {
     top: { flex: 1, marginTop: insets.top + TOP_OFFSET },
-    bottom: { marginBottom: insets.bottom + BOTTOM_OFFSET },
+    bottom: { marginBottom: insets.bottom + bottomBarHeight + spacing.md },
   };
 
   return (
     <ToastContext value={setToast}>
-      {children}
+      <SetBottomBarHeightContext value={setBottomBarHeight}>{children}</SetBottomBarHeightContext>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}

@@ -2,6 +2,7 @@ import { parseISO } from "date-fns";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
+import { ScrollIntoView } from "@components/layout/KeyboardAwareScrollView";
 import { useTheme } from "@contexts/ThemeContext";
 import { useDevice } from "@device/DeviceContext";
 import { useToday } from "@hooks/useToday";
@@ -45,15 +46,17 @@ export function DateField(props: DateFieldProps) {
         onPress={toggleCalendar}
       />
       {isCalendarOpen && (
-        <datePicker.Calendar
-          value={parseISO(value)}
-          minimumDate={minimumDate}
-          maximumDate={maximumDate}
-          colorScheme={scheme}
-          accentColor={colors.primary}
-          onSelect={selectDate}
-          onDismiss={() => setIsCalendarOpen(false)}
-        />
+        <ScrollIntoView>
+          <datePicker.Calendar
+            value={parseISO(value)}
+            minimumDate={minimumDate}
+            maximumDate={maximumDate}
+            colorScheme={scheme}
+            accentColor={colors.primary}
+            onSelect={selectDate}
+            onDismiss={() => setIsCalendarOpen(false)}
+          />
+        </ScrollIntoView>
       )}
     </>
   );

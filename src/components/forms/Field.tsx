@@ -1,9 +1,9 @@
 import type { PropsWithChildren } from "react";
-import { View, type StyleProp, type ViewStyle } from "react-native";
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from "react-native";
 
-import { Icon } from "@components/media/Icon";
+import { InlineIcon } from "@components/media/InlineIcon";
 import { AppText } from "@components/typography/AppText";
-import { radii, sizes, spacing } from "@constants/theme";
+import { radii, sizes, spacing, typography } from "@constants/theme";
 import { createThemedStyles } from "@contexts/ThemeContext";
 import { useAnnouncement } from "@hooks/useAnnouncement";
 
@@ -26,6 +26,7 @@ export function Field({
   children,
 }: PropsWithChildren<FieldProps>) {
   const styles = useFieldStyles();
+  const errorLineHeight = typography.small.lineHeight * useWindowDimensions().fontScale;
   useAnnouncement(error);
 
   return (
@@ -38,7 +39,9 @@ export function Field({
       {children}
       {error ? (
         <View accessible role="alert" style={styles.error}>
-          <Icon name="alert-circle" size={18} color="danger" />
+          <View style={[styles.errorIcon, { height: errorLineHeight }]}>
+            <InlineIcon name="alert-circle" size={18} color="danger" />
+          </View>
           <AppText variant="small" color="danger" style={styles.errorText}>
             {error}
           </AppText>
@@ -57,6 +60,7 @@ export function Field({
 export const useFieldStyles = createThemedStyles((colors) => ({
   field: { gap: 6 },
   error: { flexDirection: "row", alignItems: "flex-start", gap: 6 },
+  errorIcon: { justifyContent: "center" },
   errorText: { flex: 1 },
   box: {
     flexDirection: "row",

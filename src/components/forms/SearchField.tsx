@@ -6,6 +6,9 @@ import { useTheme } from "@contexts/ThemeContext";
 
 import { TextField, type TextFieldProps } from "./TextField";
 
+/** A placeholder cannot wrap, and at this scale it fills the field. */
+const MAX_FONT_SCALE = 1.5;
+
 type SearchFieldProps = TextFieldProps & {
   value: string;
   onChangeText: (text: string) => void;
@@ -23,6 +26,7 @@ export function SearchField({ isUpdating, ...props }: SearchFieldProps) {
       returnKeyType="search"
       autoCapitalize="none"
       autoCorrect={false}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       trailing={
         <>
           {isUpdating && <ActivityIndicator aria-label="Updating results" color={colors.muted} />}

@@ -1,4 +1,11 @@
-import { useEffect, useEffectEvent, useRef, type PropsWithChildren } from "react";
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type PropsWithChildren,
+} from "react";
 import {
   Keyboard,
   ScrollView,
@@ -13,6 +20,10 @@ import {
 /** Room for the error or hint under a field. */
 const BOTTOM_MARGIN = 48;
 
+type MeasurableView = Pick<View, "measureLayout">;
+
+const RevealViewContext = createContext<((view: MeasurableView | null) => void) | null>(null);
+
 type KeyboardAwareScrollViewProps = PropsWithChildren<{ contentStyle: StyleProp<ViewStyle> }>;
 
 /** Scrolls its focused input into view once the keyboard has taken its room. */
@@ -22,16 +33,19 @@ export function KeyboardAwareScrollView({ contentStyle, children }: KeyboardAwar
   const heightRef = useRef(0);
   const offsetRef = useRef(0);
 
-  function revealFocusedInput() {
-    const input = TextInput.State.currentlyFocusedInput();
-    if (!input || !contentRef.current) return;
-    // The callback is not run for an input that is outside the content.
-    input.measureLayout(contentRef.current, (_x, top, _width, height) => {
+  function revealView(view: MeasurableView | null) {
+    if (!view || !contentRef.current) return;
+    // The callback is not run for a view that is outside the content.
+    view.measureLayout(contentRef.current, (_x, top, _width, height) => {
       const requiredOffset = Math.min(top, top + height + BOTTOM_MARGIN - heightRef.current);
       if (requiredOffset > offsetRef.current) {
         scrollViewRef.current?.scrollTo({ y: requiredOffset });
       }
     });
+  }
+
+  function revealFocusedInput() {
+    revealView(TextInput.State.currentlyFocusedInput());
   }
 
   // The layout that makes room precedes `keyboardDidShow` on iOS, and follows it on Android.
@@ -56,9 +70,20 @@ export function KeyboardAwareScrollView({ contentStyle, children }: KeyboardAwar
       contentContainerStyle={styles.container}
     >
       <View ref={contentRef} collapsable={false} style={contentStyle}>
-        {children}
+        <RevealViewContext value={revealView}>{children}</RevealViewContext>
       </View>
     </ScrollView>
+  );
+}
+
+/** Scrolls the enclosing `KeyboardAwareScrollView` to `children` when they appear or move. */
+export function ScrollIntoView({ children }: PropsWithChildren) {
+  const revealView = use(RevealViewContext);
+  const viewRef = useRef<View>(null);
+  return (
+    <View ref={viewRef} onLayout={() => revealView?.(viewRef.current)}>
+      {children}
+    </View>
   );
 }
 

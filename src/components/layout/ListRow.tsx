@@ -3,10 +3,15 @@ import { StyleSheet, View } from "react-native";
 
 import { Touchable, type TouchableProps } from "@components/buttons/Touchable";
 import { Icon, type IconName } from "@components/media/Icon";
+import { InlineIcon } from "@components/media/InlineIcon";
 import { AppText } from "@components/typography/AppText";
+import { NameText } from "@components/typography/NameText";
 import { spacing } from "@constants/theme";
 
 import { cardGroupStyles } from "./CardGroup";
+
+/** The width of the gutters and of a leading avatar. */
+const TITLE_INSET = 84;
 
 type ListRowProps = Omit<TouchableProps, "label" | "children"> & {
   title: string;
@@ -40,16 +45,17 @@ export function ListRow({
   const isPressable = Boolean(touchableProps.onPress);
   const content = (
     <>
-      {icon && <Icon name={icon} size={22} color={isDestructive ? "danger" : "muted"} />}
+      {icon && <InlineIcon name={icon} size={22} color={isDestructive ? "danger" : "muted"} />}
       {leading}
       <View style={styles.texts}>
         <View style={styles.titles}>
-          <AppText
+          <NameText
+            horizontalInset={TITLE_INSET}
             color={isDestructive ? "danger" : "text"}
             weight={isTitleBold ? "semibold" : "regular"}
           >
             {title}
-          </AppText>
+          </NameText>
           {subtitle !== undefined && (
             <AppText variant="small" color="muted">
               {subtitle}

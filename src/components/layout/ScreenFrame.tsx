@@ -1,15 +1,18 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { use, useRef, useState, type PropsWithChildren, type ReactNode } from "react";
+import { use, useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { SetBottomBarHeightContext } from "@components/feedback/ToastProvider";
 import { TitleBar, type TitleBarProps } from "@components/navigation/TitleBar";
 import { spacing } from "@constants/theme";
 import { createThemedStyles, useTheme } from "@contexts/ThemeContext";
 
 import { KeyboardAwareScrollView } from "./KeyboardAwareScrollView";
+
+const TAB_BAR_HEIGHT = 57;
 
 type ScreenShellProps = PropsWithChildren<{
   title: string;
@@ -36,6 +39,16 @@ function useIsTabScreen(): boolean {
 function useBottomInset(): number {
   const { bottom } = useSafeAreaInsets();
   return useIsTabScreen() ? 0 : bottom;
+}
+
+/** While the screen is focused, keeps toasts above the tab bar and a bar of `bottomBarHeight`. */
+function useToastClearance(bottomBarHeight: number) {
+  const setBottomBarHeight = use(SetBottomBarHeightContext);
+  const isFocused = useIsFocused();
+  const height = bottomBarHeight + (useIsTabScreen() ? TAB_BAR_HEIGHT : 0);
+  useEffect(() => {
+    if (isFocused) setBottomBarHeight?.(height);
+  }, [isFocused, height, setBottomBarHeight]);
 }
 
 export function ScreenFrame(props: ScreenShellProps & ScreenBodyProps) {
@@ -97,6 +110,9 @@ export function ScreenShell(props: ScreenShellProps) {
 export function ScreenBody({ bottomBar, isScrollable, children }: ScreenBodyProps) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
+  const [measuredBarHeight, setMeasuredBarHeight] = useState(0);
+  useToastClearance(bottomBar ? measuredBarHeight : 0);
+
   return (
     <>
       <View style={[styles.fill, !bottomBar && { marginBottom: bottomInset }]}>
@@ -109,7 +125,12 @@ export function ScreenBody({ bottomBar, isScrollable, children }: ScreenBodyProp
         )}
       </View>
       {bottomBar ? (
-        <View style={[styles.bottomBar, { paddingBottom: bottomInset + spacing.md }]}>
+        <View
+          onLayout={({ nativeEvent }) =>
+            setMeasuredBarHeight(nativeEvent.layout.height - bottomInset)
+          }
+          style={[styles.bottomBar, { paddingBottom: bottomInset + spacing.md }]}
+        >
           {bottomBar}
         </View>
       ) : null}

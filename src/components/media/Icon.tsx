@@ -5,7 +5,7 @@ import { useTheme } from "@contexts/ThemeContext";
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
-type IconProps = {
+export type IconProps = {
   name: IconName;
   size?: number;
   /** A theme colour, or a hex value such as a category's colour. */

@@ -1,10 +1,16 @@
 import { StyleSheet, View } from "react-native";
 
-import { Icon } from "./Icon";
+import type { IconName } from "./Icon";
+import { InlineIcon } from "./InlineIcon";
 
 export const STAR_VALUES = [1, 2, 3, 4, 5] as const;
 
 type StarsProps = { rating: number; size?: number };
+
+function getStarIcon(value: number, roundedRating: number): IconName {
+  if (value <= roundedRating) return "star";
+  return value - roundedRating === 0.5 ? "star-half-full" : "star-outline";
+}
 
 /** Shows `rating` (0–5), rounded to the nearest half star. */
 export function Stars({ rating, size = 16 }: StarsProps) {
@@ -17,11 +23,11 @@ export function Stars({ rating, size = 16 }: StarsProps) {
       style={styles.row}
     >
       {STAR_VALUES.map((value) => (
-        <Icon
+        <InlineIcon
           key={value}
-          name={value - roundedRating === 0.5 ? "star-half-full" : "star"}
+          name={getStarIcon(value, roundedRating)}
           size={size}
-          color={value - roundedRating < 1 ? "star" : "border"}
+          color={value - roundedRating < 1 ? "star" : "muted"}
         />
       ))}
     </View>

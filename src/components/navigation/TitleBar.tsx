@@ -6,6 +6,7 @@ import { IconButton } from "@components/buttons/IconButton";
 import { AppText } from "@components/typography/AppText";
 import { sizes, spacing, type ColorName } from "@constants/theme";
 
+export const TITLE_BAR_HEIGHT = 52;
 /** The title is one line between two buttons. */
 const TITLE_MAX_FONT_SCALE = 1.3;
 
@@ -53,7 +54,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xs,
-    minHeight: 52,
+    minHeight: TITLE_BAR_HEIGHT,
     paddingHorizontal: spacing.sm,
   },
   side: { flexDirection: "row", minWidth: sizes.touchTarget },

@@ -8,7 +8,7 @@ import { IconButton } from "@components/buttons/IconButton";
 import { Touchable } from "@components/buttons/Touchable";
 import { PendingBadge } from "@components/feedback/Badge";
 import { Card } from "@components/layout/Card";
-import { Icon } from "@components/media/Icon";
+import { InlineIcon } from "@components/media/InlineIcon";
 import { AppText } from "@components/typography/AppText";
 import { radii, sizes, spacing } from "@constants/theme";
 import { createThemedStyles } from "@contexts/ThemeContext";
@@ -64,7 +64,7 @@ export function OfferCard({ offer }: { offer: Offer }) {
               <AppText weight="semibold" color="primary" style={styles.code}>
                 {code}
               </AppText>
-              <Icon name="content-copy" size={20} color="primary" />
+              <InlineIcon name="content-copy" size={20} color="primary" />
             </Touchable>
           )}
           {url !== null && (

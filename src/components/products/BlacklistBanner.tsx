@@ -6,6 +6,7 @@ import { Touchable } from "@components/buttons/Touchable";
 import { Icon } from "@components/media/Icon";
 import { AppText } from "@components/typography/AppText";
 import { fixedColors, radii, spacing } from "@constants/theme";
+import { useLayoutSize } from "@hooks/useLayoutSize";
 
 import { FindingsSheet } from "./FindingsSheet";
 
@@ -14,6 +15,7 @@ const TITLE = "On the watchdog blacklist";
 /** Shows the newest of `entries` and opens them all in a sheet. Renders nothing for an empty list. */
 export function BlacklistBanner({ entries }: { entries: Schemas["BlacklistEntry"][] }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { isLargeText, isNarrow } = useLayoutSize();
   const [newestEntry] = entries;
   if (!newestEntry) return null;
 
@@ -24,7 +26,7 @@ export function BlacklistBanner({ entries }: { entries: Schemas["BlacklistEntry"
         onPress={() => setIsSheetOpen(true)}
         style={styles.banner}
       >
-        <Icon name="alert-octagon" size={28} color="white" />
+        {!isLargeText && !isNarrow && <Icon name="alert-octagon" size={28} color="white" />}
         <View style={styles.texts}>
           <AppText weight="semibold" color="white">
             {TITLE}

@@ -10,6 +10,8 @@ import { AppText } from "@components/typography/AppText";
 import { spacing } from "@constants/theme";
 import { formatLongDate } from "@utils/dates";
 
+import { getQualityLevel } from "./getQualityLevel";
+
 type Finding = Schemas["BlacklistEntry"] | Schemas["QualityRating"];
 
 type FindingsSheetProps = {
@@ -30,10 +32,7 @@ export function FindingsSheet({ isOpen, title, message, findings, onClose }: Fin
   }
 
   return (
-    <Sheet isOpen={isOpen} title={title} onClose={onClose}>
-      <AppText variant="small" color="muted">
-        {message}
-      </AppText>
+    <Sheet isOpen={isOpen} title={title} message={message} onClose={onClose}>
       {findings.map((finding, index) => (
         <FindingCard key={index} finding={finding} onOpenSource={openSource} />
       ))}
@@ -54,7 +53,9 @@ function FindingCard({ finding, onOpenSource }: FindingCardProps) {
             {formatLongDate(publishedOn)}
           </AppText>
         </View>
-        {"score" in finding && <Badge tone="neutral" label={`${finding.score.toFixed(1)} / 5`} />}
+        {"score" in finding && (
+          <Badge {...getQualityLevel(finding.score)} label={`${finding.score.toFixed(1)} / 5`} />
+        )}
       </View>
       {text !== "" && <AppText>{text}</AppText>}
       {url !== null && (

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@components/typography/AppText";
+import { NameText } from "@components/typography/NameText";
 import type { Category } from "@constants/categories";
 import { spacing } from "@constants/theme";
 import { useLayoutSize } from "@hooks/useLayoutSize";
-import { attachUnits } from "@utils/text";
 
 import { ProductImage } from "./ProductImage";
 
@@ -29,13 +28,13 @@ export function ProductHeading({
     <View style={styles.row}>
       {!isLargeText && <ProductImage url={imageUrl} category={category} size={imageSize} />}
       <View style={styles.texts}>
-        <AppText weight="semibold" numberOfLines={3}>
-          {attachUnits(title)}
-        </AppText>
+        <NameText weight="semibold" numberOfLines={3}>
+          {title}
+        </NameText>
         {subtitle ? (
-          <AppText variant="small" color="muted">
+          <NameText variant="small" color="muted" numberOfLines={3}>
             {subtitle}
-          </AppText>
+          </NameText>
         ) : null}
       </View>
     </View>

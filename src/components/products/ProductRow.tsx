@@ -6,11 +6,12 @@ import { Touchable } from "@components/buttons/Touchable";
 import { Badge } from "@components/feedback/Badge";
 import { cardGroupStyles } from "@components/layout/CardGroup";
 import { AppText } from "@components/typography/AppText";
+import { NameText } from "@components/typography/NameText";
 import type { Category } from "@constants/categories";
 import { spacing } from "@constants/theme";
 import { useLayoutSize } from "@hooks/useLayoutSize";
 import { useMoney } from "@hooks/useMoney";
-import { attachUnits, formatCount } from "@utils/text";
+import { formatCount } from "@utils/text";
 
 import { ProductImage } from "./ProductImage";
 import { RatingLabel } from "./RatingLabel";
@@ -77,7 +78,7 @@ function RowLayout(props: RowLayoutProps) {
     onPress,
     children,
   } = props;
-  const { isLargeText } = useLayoutSize();
+  const { isLargeText, isNarrow } = useLayoutSize();
 
   return (
     <Touchable
@@ -87,11 +88,13 @@ function RowLayout(props: RowLayoutProps) {
       onPress={() => onPress()}
       style={cardGroupStyles.row}
     >
-      {!isLargeText && <ProductImage url={imageUrl} category={category} size={64} />}
+      {!isLargeText && (
+        <ProductImage url={imageUrl} category={category} size={isNarrow ? 44 : 64} />
+      )}
       <View style={styles.texts}>
-        <AppText weight="semibold" numberOfLines={3} style={styles.title}>
-          {attachUnits(title)}
-        </AppText>
+        <NameText weight="semibold" numberOfLines={3} style={styles.title}>
+          {title}
+        </NameText>
         <View style={styles.line}>
           {subtitle !== "" && (
             <AppText variant="small" color="muted" numberOfLines={2} style={styles.subtitle}>

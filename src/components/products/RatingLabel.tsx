@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { Icon } from "@components/media/Icon";
+import { InlineIcon } from "@components/media/InlineIcon";
 import { AppText } from "@components/typography/AppText";
 import { spacing } from "@constants/theme";
 
@@ -9,7 +9,7 @@ type RatingLabelProps = { rating: number; count?: number };
 export function RatingLabel({ rating, count }: RatingLabelProps) {
   return (
     <View style={styles.row}>
-      <Icon name="star" size={16} color="star" />
+      <InlineIcon name="star" size={16} color="star" />
       <AppText variant="small">
         {rating.toFixed(1)}
         {count !== undefined && ` (${count.toLocaleString("en-US")})`}

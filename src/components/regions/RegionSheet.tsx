@@ -18,7 +18,12 @@ export function RegionSheet({ isOpen, onClose }: RegionSheetProps) {
   }
 
   return (
-    <Sheet isOpen={isOpen} title="Your region" onClose={onClose}>
+    <Sheet
+      isOpen={isOpen}
+      title="Your region"
+      message="Prices and averages come from stores in this region."
+      onClose={onClose}
+    >
       <QueryView
         query={configQuery}
         isCompact
@@ -28,20 +33,17 @@ export function RegionSheet({ isOpen, onClose }: RegionSheetProps) {
           </Skeleton>
         }
       >
-        {({ regions }) => (
-          <>
-            <AppText variant="small" color="muted">
-              {regions.length > 0
-                ? "Prices and averages come from stores in this region."
-                : "No regions are available yet."}
-            </AppText>
+        {({ regions }) =>
+          regions.length === 0 ? (
+            <AppText>No regions are available yet.</AppText>
+          ) : (
             <OptionList
               options={regions.map((region) => ({ value: region.id, label: region.name }))}
               selectedValue={regionId ?? null}
               onSelect={handleSelect}
             />
-          </>
-        )}
+          )
+        }
       </QueryView>
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { Icon } from "@components/media/Icon";
+import { InlineIcon } from "@components/media/InlineIcon";
 import {
   categories,
   productCategories,
@@ -19,7 +19,7 @@ type CategorySheetProps = {
 export function CategorySheet({ selectedCategory, ...sheetProps }: CategorySheetProps) {
   const options = productCategories.map((value) => {
     const { label, icon, color } = categories[value];
-    return { value, label, leading: <Icon name={icon} size={22} color={color} /> };
+    return { value, label, leading: <InlineIcon name={icon} size={22} color={color} /> };
   });
   return (
     <OptionSheet

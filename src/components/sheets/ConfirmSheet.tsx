@@ -1,6 +1,9 @@
+import { StyleSheet } from "react-native";
+
 import { Button } from "@components/buttons/Button";
 import { ButtonRow } from "@components/buttons/ButtonRow";
 import { AppText } from "@components/typography/AppText";
+import { spacing } from "@constants/theme";
 
 import { Sheet } from "./Sheet";
 
@@ -35,7 +38,9 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
 
   return (
     <Sheet isOpen={isOpen} title={title} onClose={onClose}>
-      <AppText color="muted">{message}</AppText>
+      <AppText color="muted" style={styles.message}>
+        {message}
+      </AppText>
       <ButtonRow>
         <Button label={cancelLabel} variant="neutral" onPress={onClose} />
         <Button
@@ -47,3 +52,5 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ message: { marginTop: -spacing.xs, marginBottom: spacing.sm } });

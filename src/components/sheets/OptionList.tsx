@@ -3,7 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { Divider } from "@components/layout/Divider";
 import { ListRow } from "@components/layout/ListRow";
-import { Icon, type IconName } from "@components/media/Icon";
+import type { IconName } from "@components/media/Icon";
+import { InlineIcon } from "@components/media/InlineIcon";
 
 export type Option<Value extends string> = {
   value: Value;
@@ -42,7 +43,7 @@ export function OptionList<Value extends string>({
             leading={option.leading}
             isDestructive={option.isDestructive}
             hasChevron={false}
-            trailing={option.value === selectedValue && <Icon name="check" color="primary" />}
+            trailing={option.value === selectedValue && <InlineIcon name="check" color="primary" />}
             onPress={() => onSelect(option.value)}
             style={styles.row}
           />

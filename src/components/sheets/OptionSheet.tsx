@@ -1,5 +1,3 @@
-import { AppText } from "@components/typography/AppText";
-
 import { OptionList, type OptionListProps } from "./OptionList";
 import { Sheet } from "./Sheet";
 
@@ -20,12 +18,7 @@ export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>
   }
 
   return (
-    <Sheet isOpen={isOpen} title={title} onClose={onClose}>
-      {message !== undefined && (
-        <AppText variant="small" color="muted">
-          {message}
-        </AppText>
-      )}
+    <Sheet isOpen={isOpen} title={title} message={message} onClose={onClose}>
       <OptionList options={options} selectedValue={selectedValue} onSelect={handleSelect} />
     </Sheet>
   );

@@ -18,20 +18,24 @@ import { BackHandler, Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useToast } from "@components/feedback/ToastProvider";
+import { TITLE_BAR_HEIGHT } from "@components/navigation/TitleBar";
 import { AppText } from "@components/typography/AppText";
+import { NameText } from "@components/typography/NameText";
 import { radii, spacing } from "@constants/theme";
 import { createThemedStyles } from "@contexts/ThemeContext";
 
 import { useHideScreensBehindSheet } from "./SheetProvider";
 
-/** Leaves the status bar and a strip of backdrop above the tallest sheet. */
-const TOP_INSET = 72;
+/** Clears the status bar under the Offline banner, where a screen's top inset is 0. */
+const MIN_TOP_INSET = 72;
 const ANIMATION_CONFIG = { duration: 220 };
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
 
 type SheetProps = PropsWithChildren<{
   isOpen: boolean;
   title: string;
+  /** A muted line under the title. */
+  message?: string;
   /** Called on a swipe down, a backdrop tap or Android back. It must make `isOpen` false. */
   onClose: () => void;
   /** Keeps the height fixed, for content that changes size, such as search results. */
@@ -44,7 +48,8 @@ export function Sheet({ isOpen, ...props }: SheetProps) {
 }
 
 /** Presents on mount and dismisses on unmount; the portal keeps the last content while it slides out. */
-function OpenSheet({ title, onClose, isFullHeight = false, children }: Omit<SheetProps, "isOpen">) {
+function OpenSheet(props: Omit<SheetProps, "isOpen">) {
+  const { title, message, onClose, isFullHeight = false, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const showToast = useToast();
@@ -88,7 +93,7 @@ function OpenSheet({ title, onClose, isFullHeight = false, children }: Omit<Shee
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
-      topInset={TOP_INSET}
+      topInset={Math.max(insets.top + TITLE_BAR_HEIGHT, MIN_TOP_INSET)}
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       animationConfigs={ANIMATION_CONFIG}
@@ -110,9 +115,16 @@ function OpenSheet({ title, onClose, isFullHeight = false, children }: Omit<Shee
           onStartShouldSetResponderCapture={() => !isMountedRef.current}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
-          <AppText variant="heading" role="heading">
-            {title}
-          </AppText>
+          <View style={styles.heading}>
+            <NameText variant="heading" role="heading">
+              {title}
+            </NameText>
+            {message !== undefined && (
+              <AppText variant="small" color="muted">
+                {message}
+              </AppText>
+            )}
+          </View>
           {children}
         </View>
       </BottomSheetScrollView>
@@ -158,5 +170,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.border,
   },
+  heading: { gap: spacing.xs },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 }));

@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { spacing } from "@constants/theme";
 
 import { AppText } from "./AppText";
+import { NameText } from "./NameText";
 
 type SectionHeadingProps = {
   title: string;
@@ -15,9 +16,9 @@ type SectionHeadingProps = {
 export function SectionHeading({ title, detail, action, style }: SectionHeadingProps) {
   return (
     <View style={[styles.row, style]}>
-      <AppText variant="heading" role="heading" style={styles.title}>
+      <NameText variant="heading" role="heading" style={styles.title}>
         {title}
-      </AppText>
+      </NameText>
       {detail !== undefined && (
         <AppText variant="small" color="muted" weight="medium">
           {detail}

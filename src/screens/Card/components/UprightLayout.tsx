@@ -12,6 +12,9 @@ import type { BarcodeSymbol } from "@utils/barcodes";
 
 import { CardNumber } from "./CardNumber";
 
+/** Leaves the room to the barcode when the text is large. */
+const HINT_MAX_FONT_SCALE = 1.3;
+
 const BAR_HEIGHT = 168;
 const MAX_QR_SIZE = 280;
 
@@ -47,7 +50,13 @@ export function UprightLayout(props: CardLayoutProps & { isBrightnessRaised: boo
         </View>
         <View style={styles.brightnessNote}>
           <Icon name="brightness-7" size={18} color="white" />
-          <AppText variant="small" weight="medium" color="white" style={styles.shrinkingText}>
+          <AppText
+            maxFontSizeMultiplier={HINT_MAX_FONT_SCALE}
+            variant="small"
+            weight="medium"
+            color="white"
+            style={styles.shrinkingText}
+          >
             {isBrightnessRaised
               ? "Brightness raised for the scanner"
               : "Turn up the brightness if it doesn't scan"}

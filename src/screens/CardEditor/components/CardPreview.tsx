@@ -12,6 +12,8 @@ import type { CardFormValues } from "../cardFormSchema";
 
 const PANEL_HEIGHT = 92;
 const BAR_HEIGHT = 64;
+/** Keeps the panel at one height, with and without a barcode. */
+const HINT_MAX_FONT_SCALE = 1.5;
 /** The screen's gutter and the card's padding, on both sides. */
 const HORIZONTAL_INSET = 2 * (spacing.lg + spacing.md);
 
@@ -33,7 +35,12 @@ export function CardPreview({ storeName, number, format, color }: CardFormValues
         ) : (
           <ColorSchemeOverride scheme="light">
             <Icon name={format === "QR" ? "qrcode" : "barcode"} size={32} color="muted" />
-            <AppText variant="caption" color="muted" align="center">
+            <AppText
+              variant="caption"
+              color="muted"
+              align="center"
+              maxFontSizeMultiplier={HINT_MAX_FONT_SCALE}
+            >
               Your barcode will appear here
             </AppText>
           </ColorSchemeOverride>

@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type TextStyle } from "react-native";
 
 import { Avatar } from "@components/media/Avatar";
 import { AppText } from "@components/typography/AppText";
+import { NameText } from "@components/typography/NameText";
 import { spacing, type Tone } from "@constants/theme";
 import { useLayoutSize } from "@hooks/useLayoutSize";
 
@@ -35,9 +36,9 @@ export function PriceLine({
       {!isLargeText && !isNarrow && <Avatar name={storeName} tone={tone} size={AVATAR_SIZE} />}
       <View style={styles.fill}>
         <View style={!isLargeText && styles.titleRow}>
-          <AppText weight="semibold" numberOfLines={2} style={!isLargeText && styles.fill}>
+          <NameText weight="semibold" numberOfLines={4} style={!isLargeText && styles.fill}>
             {storeName}
-          </AppText>
+          </NameText>
           <AppText variant="heading">{amount}</AppText>
         </View>
         <AppText variant="small" color="muted" style={detailsStyle}>

@@ -7,6 +7,7 @@ import { IconButton } from "@components/buttons/IconButton";
 import { Avatar } from "@components/media/Avatar";
 import { AppText } from "@components/typography/AppText";
 import { spacing } from "@constants/theme";
+import { useLayoutSize } from "@hooks/useLayoutSize";
 import { useMoney } from "@hooks/useMoney";
 import { useToday } from "@hooks/useToday";
 import type { WriteDescription } from "@offline/defineWrite";
@@ -27,6 +28,7 @@ type WriteRowProps = {
 
 export function WriteRow({ write, onRetry, onDiscard, onDismiss }: WriteRowProps) {
   const today = useToday();
+  const { isLargeText } = useLayoutSize();
   const { formatMoney } = useMoney();
   const { icon, title, detail } =
     writeDefinitions.get(write.type)?.describe(write.payload, { formatMoney }) ??
@@ -37,11 +39,13 @@ export function WriteRow({ write, onRetry, onDiscard, onDismiss }: WriteRowProps
   return (
     <View style={styles.row}>
       <View style={styles.summary}>
-        <Avatar icon={icon} tone={write.status === "pending" ? "warning" : "danger"} />
+        {!isLargeText && (
+          <Avatar icon={icon} tone={write.status === "pending" ? "warning" : "danger"} />
+        )}
         <View accessible style={styles.texts}>
           <AppText weight="semibold">{title}</AppText>
           {detail ? (
-            <AppText variant="small" numberOfLines={2}>
+            <AppText variant="small" numberOfLines={3}>
               {detail}
             </AppText>
           ) : null}

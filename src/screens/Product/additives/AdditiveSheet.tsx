@@ -6,6 +6,7 @@ import { Sheet } from "@components/sheets/Sheet";
 import { AppText } from "@components/typography/AppText";
 import { radii, spacing, tones } from "@constants/theme";
 import { useTheme } from "@contexts/ThemeContext";
+import { useLayoutSize } from "@hooks/useLayoutSize";
 import { joinDetails } from "@utils/text";
 
 import { getHazardLevel, HAZARD_LEVELS } from "./hazardLevels";
@@ -15,12 +16,13 @@ type AdditiveSheetProps = { additive: Schemas["ProductAdditive"]; onClose: () =>
 export function AdditiveSheet({ additive, onClose }: AdditiveSheetProps) {
   const { code, name, nameRu, hazard, note } = additive;
   const { label, tone } = getHazardLevel(hazard);
+  const { isLargeText } = useLayoutSize();
   const details = joinDetails(additive.function, nameRu);
 
   return (
     <Sheet isOpen title={name ? `${code} ${name}` : code} onClose={onClose}>
       <View style={styles.summary}>
-        <Avatar name={String(hazard ?? "?")} tone={tone} size={48} />
+        {!isLargeText && <Avatar name={String(hazard ?? "?")} tone={tone} size={48} />}
         <View style={styles.grow}>
           <AppText weight="semibold" color={tones[tone].foreground}>
             {joinDetails(

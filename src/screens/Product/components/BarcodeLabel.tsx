@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { Icon } from "@components/media/Icon";
+import { InlineIcon } from "@components/media/InlineIcon";
 import { AppText } from "@components/typography/AppText";
 import { radii, spacing } from "@constants/theme";
 import { createThemedStyles } from "@contexts/ThemeContext";
@@ -9,7 +9,7 @@ export function BarcodeLabel({ gtin }: { gtin: string }) {
   const styles = useStyles();
   return (
     <View style={styles.pill}>
-      <Icon name="barcode" size={20} />
+      <InlineIcon name="barcode" size={20} />
       <AppText variant="small" weight="medium" selectable style={styles.digits}>
         {gtin}
       </AppText>

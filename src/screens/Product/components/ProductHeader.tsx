@@ -3,10 +3,10 @@ import { StyleSheet, View } from "react-native";
 import type { Product } from "@api/queries/products";
 import { ProductImage } from "@components/products/ProductImage";
 import { AppText } from "@components/typography/AppText";
+import { NameText } from "@components/typography/NameText";
 import { categories } from "@constants/categories";
 import { spacing } from "@constants/theme";
 import { useLayoutSize } from "@hooks/useLayoutSize";
-import { attachUnits } from "@utils/text";
 
 /** Matches a name that is too long, or has a word too long, for the column beside the photo. */
 const WIDE_NAME_PATTERN = /.{49}|\S{15}/;
@@ -27,9 +27,9 @@ export function ProductHeader({
   const isCompact = isNameBelowPhoto || isNarrow;
 
   const nameText = (
-    <AppText variant={isCompact ? "heading" : "title"} weight="bold" role="heading">
-      {attachUnits(name)}
-    </AppText>
+    <NameText variant={isCompact ? "heading" : "title"} weight="bold" role="heading">
+      {name}
+    </NameText>
   );
 
   return (

@@ -4,8 +4,10 @@ import { StyleSheet, View } from "react-native";
 import type { Product } from "@api/queries/products";
 import { Touchable } from "@components/buttons/Touchable";
 import { Card } from "@components/layout/Card";
-import { Icon, type IconName } from "@components/media/Icon";
+import type { IconName } from "@components/media/Icon";
+import { InlineIcon } from "@components/media/InlineIcon";
 import { FindingsSheet } from "@components/products/FindingsSheet";
+import { getQualityLevel } from "@components/products/getQualityLevel";
 import { AppText } from "@components/typography/AppText";
 import { spacing, type ColorName } from "@constants/theme";
 import { useLayoutSize } from "@hooks/useLayoutSize";
@@ -22,6 +24,7 @@ export function ScoreTiles({ product, onShowReviews, onShowPrices }: ScoreTilesP
   const { isLargeText } = useLayoutSize();
   const [isQualitySheetOpen, setIsQualitySheetOpen] = useState(false);
   const { ratingAvg, ratingCount, qualityScore, qualityRatings, avgPrice } = product;
+  const qualityLevel = getQualityLevel(qualityScore ?? 0);
 
   return (
     <View style={[styles.tiles, !isLargeText && styles.row]}>
@@ -37,7 +40,7 @@ export function ScoreTiles({ product, onShowReviews, onShowPrices }: ScoreTilesP
         suffix="/ 5"
         placeholder="Not rated"
         caption="Quality score"
-        icon={getQualityIcon(qualityScore ?? 0)}
+        icon={{ name: qualityLevel.icon, color: qualityLevel.tone }}
         onPress={() => setIsQualitySheetOpen(true)}
       />
       <ScoreTile
@@ -63,12 +66,6 @@ export function ScoreTiles({ product, onShowReviews, onShowPrices }: ScoreTilesP
 
 type TileIcon = { name: IconName; color: ColorName };
 
-function getQualityIcon(score: number): TileIcon {
-  if (score >= 4) return { name: "shield-check", color: "primary" };
-  if (score >= 2.5) return { name: "shield-half-full", color: "warning" };
-  return { name: "shield-alert", color: "danger" };
-}
-
 type ScoreTileProps = {
   value: string | undefined;
   /** Replaces the icon, value and suffix when `value` is undefined. */
@@ -93,9 +90,9 @@ function ScoreTile({ value, placeholder, caption, icon, suffix, onPress }: Score
       onPress={onPress}
       style={!isLargeText && styles.equalWidth}
     >
-      <Card style={styles.tile}>
+      <Card style={[styles.tile, isLargeText && styles.wideTile]}>
         <View style={styles.value}>
-          {hasValue && icon && <Icon {...icon} size={18} />}
+          {hasValue && icon && <InlineIcon {...icon} size={18} />}
           <AppText
             variant={text.length > MAX_FULL_SIZE_LENGTH ? reducedVariant : fullVariant}
             weight="semibold"
@@ -125,6 +122,13 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row" },
   equalWidth: { flex: 1 },
   tile: { flexGrow: 1, gap: 2, paddingHorizontal: 2, paddingVertical: spacing.md },
+  wideTile: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingHorizontal: spacing.md,
+  },
   value: {
     flexDirection: "row",
     alignItems: "center",

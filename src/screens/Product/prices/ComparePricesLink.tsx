@@ -16,7 +16,8 @@ export function ComparePricesLink({ product }: { product: Product }) {
     if (isFromOtherRegion(product, regionId)) return `Stores in ${regionName}`;
     if (!lowest) return `No store prices in ${regionName} yet`;
     const offer = `${formatMoney(lowest.amountMinor)} at ${lowest.storeName}`;
-    return joinDetails(storeCount > 1 ? `From ${offer}` : offer, formatCount(storeCount, "store"));
+    const stores = formatCount(storeCount, "store").replace(" ", "\u00A0");
+    return joinDetails(storeCount > 1 ? `From ${offer}` : offer, stores);
   }
 
   return (

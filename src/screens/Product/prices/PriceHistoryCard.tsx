@@ -7,6 +7,7 @@ import { Card } from "@components/layout/Card";
 import { Sheet } from "@components/sheets/Sheet";
 import { AppText } from "@components/typography/AppText";
 import { spacing } from "@constants/theme";
+import { useLayoutSize } from "@hooks/useLayoutSize";
 import { useMoney } from "@hooks/useMoney";
 import { formatDateWithoutYear, formatDayAndMonth } from "@utils/dates";
 import { joinDetails } from "@utils/text";
@@ -22,6 +23,7 @@ type PriceHistoryCardProps = {
 
 export function PriceHistoryCard({ averageMinor, history, regionName }: PriceHistoryCardProps) {
   const { formatMoney } = useMoney();
+  const { isLargeText } = useLayoutSize();
   const [isListOpen, setIsListOpen] = useState(false);
   const [firstPoint, ...laterPoints] = history;
   const lastPoint = laterPoints.at(-1);
@@ -57,7 +59,7 @@ export function PriceHistoryCard({ averageMinor, history, regionName }: PriceHis
       )}
       <Sheet isOpen={isListOpen} title="Average price by day" onClose={() => setIsListOpen(false)}>
         {[...history].reverse().map(({ date, amountMinor }) => (
-          <View key={date} accessible style={styles.row}>
+          <View key={date} accessible style={!isLargeText && styles.row}>
             <AppText color="muted">{formatDayAndMonth(date)}</AppText>
             <AppText weight="semibold">{formatMoney(amountMinor)}</AppText>
           </View>

@@ -10,6 +10,7 @@ import { OwnReviewStatus } from "@components/reviews/OwnReviewStatus";
 import { ReviewDetails, ReviewText } from "@components/reviews/ReviewBody";
 import { AppText } from "@components/typography/AppText";
 import { spacing, type Tone } from "@constants/theme";
+import { useLayoutSize } from "@hooks/useLayoutSize";
 import { useSession } from "@hooks/useSession";
 
 import { ReviewMenu } from "./ReviewMenu";
@@ -19,9 +20,15 @@ const AVATAR_TONES: Tone[] = ["warning", "accent", "primary"];
 
 export function ReviewCard({ review }: { review: Review }) {
   const { accountId } = useSession();
+  const { isLargeText } = useLayoutSize();
   const { author, userId } = review;
   const isOwn = userId !== null && userId === accountId;
   const authorName = author ? (author.displayName ?? "Member") : "Former member";
+  const avatar = author ? (
+    <Avatar name={authorName} tone={AVATAR_TONES[authorName.charCodeAt(0) % AVATAR_TONES.length]} />
+  ) : (
+    <Avatar icon="account-outline" tone="neutral" />
+  );
 
   return (
     <Card
@@ -30,14 +37,7 @@ export function ReviewCard({ review }: { review: Review }) {
       style={styles.card}
     >
       <View style={styles.header}>
-        {author ? (
-          <Avatar
-            name={authorName}
-            tone={AVATAR_TONES[authorName.charCodeAt(0) % AVATAR_TONES.length]}
-          />
-        ) : (
-          <Avatar icon="account-outline" tone="neutral" />
-        )}
+        {!isLargeText && avatar}
         <View style={styles.titles}>
           <View style={styles.nameRow}>
             <AppText weight="semibold" style={styles.name}>
@@ -73,8 +73,14 @@ function OwnReviewMenuOfProduct({ gtin }: { gtin: string }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   header: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md },
-  titles: { flex: 1, gap: 2 },
-  nameRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  titles: { flex: 1, gap: spacing.xs },
+  nameRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
   name: { flexShrink: 1 },
   menu: { marginHorizontal: -spacing.sm },
 });

@@ -16,10 +16,12 @@ export function ExpertProgress({ profile }: { profile: Schemas["Profile"] }) {
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <Avatar
-          icon={isExpert ? "check-decagram" : "check-decagram-outline"}
-          tone={isExpert ? "primary" : "warning"}
-        />
+        {!isLargeText && (
+          <Avatar
+            icon={isExpert ? "check-decagram" : "check-decagram-outline"}
+            tone={isExpert ? "primary" : "warning"}
+          />
+        )}
         <View style={styles.fill}>
           <AppText weight="semibold">{describeExpertProgress(profile)}</AppText>
           <AppText variant="small" color="muted">

@@ -6,6 +6,7 @@ import { IconButton } from "@components/buttons/IconButton";
 import { Badge, PendingBadge } from "@components/feedback/Badge";
 import { Avatar } from "@components/media/Avatar";
 import { AppText } from "@components/typography/AppText";
+import { NameText } from "@components/typography/NameText";
 import { spacing } from "@constants/theme";
 import { useLayoutSize } from "@hooks/useLayoutSize";
 
@@ -13,6 +14,8 @@ import { DisplayNameSheet } from "./DisplayNameSheet";
 
 export const AVATAR_SIZE = 72;
 const NARROW_AVATAR_SIZE = 48;
+/** The width of the gutters and of the edit button. */
+const NAME_INSET = 96;
 
 type ProfileHeadingProps = { profile: Schemas["Profile"]; isNamePending: boolean };
 
@@ -28,13 +31,14 @@ export function ProfileHeading({ profile, isNamePending }: ProfileHeadingProps) 
       )}
       <View style={styles.texts}>
         <View style={styles.nameLine}>
-          <AppText
+          <NameText
+            horizontalInset={NAME_INSET}
             variant={isNarrow || isLargeText ? "heading" : "title"}
             role="heading"
             style={styles.name}
           >
             {displayName}
-          </AppText>
+          </NameText>
           {profile.isExpert && <Badge label="Expert" icon="check-decagram" />}
           {isNamePending && <PendingBadge />}
         </View>

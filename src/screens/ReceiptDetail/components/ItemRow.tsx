@@ -6,12 +6,12 @@ import { Chip } from "@components/buttons/Chip";
 import { Touchable } from "@components/buttons/Touchable";
 import { Badge, PendingBadge } from "@components/feedback/Badge";
 import { AppText } from "@components/typography/AppText";
+import { NameText } from "@components/typography/NameText";
 import { categories } from "@constants/categories";
 import { sizes, spacing } from "@constants/theme";
 import { useLayoutSize } from "@hooks/useLayoutSize";
 import { useMoney } from "@hooks/useMoney";
 import { formatAmount } from "@utils/money";
-import { attachUnits } from "@utils/text";
 
 const WEIGHT_DECIMAL_COUNT = 3;
 
@@ -25,11 +25,18 @@ function formatQuantity({ qty, priceMinor }: ReceiptItem): string {
 export function ItemRow({ item, onEdit, onChangeCategory }: ItemRowProps) {
   const navigation = useNavigation();
   const { formatMoney } = useMoney();
-  const { isLargeText } = useLayoutSize();
+  const { isLargeText, isNarrow } = useLayoutSize();
   const { name, productId, isPending } = item;
   const category = categories[item.category];
   const amount = formatMoney(item.sumMinor);
   const isBlacklisted = item.blacklistReason !== null;
+  // On a narrow phone, two chips need the whole of their row.
+  const isQuantityUnderName = isNarrow && !isLargeText;
+  const quantityText = (
+    <AppText variant="caption" color="muted" aria-hidden>
+      {formatQuantity(item)}
+    </AppText>
+  );
 
   return (
     <View>
@@ -41,7 +48,8 @@ export function ItemRow({ item, onEdit, onChangeCategory }: ItemRowProps) {
         style={[styles.summary, isLargeText && styles.stacked]}
       >
         <View style={!isLargeText && styles.fill}>
-          <AppText>{attachUnits(name)}</AppText>
+          <NameText numberOfLines={4}>{name}</NameText>
+          {isQuantityUnderName && quantityText}
           {isBlacklisted && <Badge label="Blacklisted" tone="danger" style={styles.badge} />}
         </View>
         <AppText weight="semibold">{amount}</AppText>
@@ -67,13 +75,7 @@ export function ItemRow({ item, onEdit, onChangeCategory }: ItemRowProps) {
           )}
         </View>
         <View style={styles.quantity}>
-          {isPending ? (
-            <PendingBadge />
-          ) : (
-            <AppText variant="caption" color="muted" aria-hidden>
-              {formatQuantity(item)}
-            </AppText>
-          )}
+          {isPending ? <PendingBadge /> : !isQuantityUnderName && quantityText}
         </View>
       </View>
     </View>

@@ -5,7 +5,7 @@ import type { ListedReceipt } from "@api/queries/receiptOverlay";
 import { Touchable } from "@components/buttons/Touchable";
 import { Badge, PendingBadge } from "@components/feedback/Badge";
 import { Card } from "@components/layout/Card";
-import { Icon } from "@components/media/Icon";
+import { InlineIcon } from "@components/media/InlineIcon";
 import { AppText } from "@components/typography/AppText";
 import { sizes, spacing } from "@constants/theme";
 import { TotalAmount } from "@screens/Receipts/components/TotalAmount";
@@ -40,7 +40,7 @@ export function ReceiptHeader({ receipt, onRenameStore }: ReceiptHeaderProps) {
         >
           {getStoreLabel(storeName)}
         </AppText>
-        <Icon name="pencil-outline" size={16} color="muted" />
+        <InlineIcon name="pencil-outline" size={16} color="muted" />
       </Touchable>
       <TotalAmount amountMinor={getSignedTotal(receipt)} />
       <View style={styles.details}>

@@ -8,6 +8,7 @@ import { Divider } from "@components/layout/Divider";
 import { ListRow } from "@components/layout/ListRow";
 import { Sheet } from "@components/sheets/Sheet";
 import { AppText } from "@components/typography/AppText";
+import { useLayoutSize } from "@hooks/useLayoutSize";
 import { useMoney } from "@hooks/useMoney";
 import { formatCount } from "@utils/text";
 
@@ -41,11 +42,9 @@ export function SavingsNotice({ savings, itemCount }: SavingsNoticeProps) {
       <Sheet
         isOpen={isSheetOpen}
         title={`The same items at ${storeName}`}
+        message="At the latest prices of this store. Only items that are linked to a product are compared."
         onClose={() => setIsSheetOpen(false)}
       >
-        <AppText variant="small" color="muted">
-          At the latest prices of this store. Only items that are linked to a product are compared.
-        </AppText>
         <View>
           {items.map((item) => (
             <Fragment key={item.id}>
@@ -73,22 +72,26 @@ type ComparisonRowProps = {
 
 function ComparisonRow({ title, paidMinor, storeMinor, onPress }: ComparisonRowProps) {
   const { formatMoney } = useMoney();
+  const { isLargeText } = useLayoutSize();
   const differenceMinor = storeMinor - paidMinor;
+  const difference = `${differenceMinor > 0 ? "+" : ""}${formatMoney(differenceMinor)}`;
   return (
     <ListRow
       title={title}
       subtitle={`${formatMoney(storeMinor)}, you paid ${formatMoney(paidMinor)}`}
       isTitleBold={!onPress}
       hasChevron={false}
+      value={isLargeText ? difference : undefined}
       trailing={
-        <AppText
-          variant="small"
-          weight="semibold"
-          color={differenceMinor < 0 ? "primary" : "muted"}
-        >
-          {differenceMinor > 0 && "+"}
-          {formatMoney(differenceMinor)}
-        </AppText>
+        !isLargeText && (
+          <AppText
+            variant="small"
+            weight="semibold"
+            color={differenceMinor < 0 ? "primary" : "muted"}
+          >
+            {difference}
+          </AppText>
+        )
       }
       onPress={onPress}
       style={styles.row}

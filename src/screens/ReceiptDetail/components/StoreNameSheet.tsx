@@ -32,7 +32,7 @@ export function StoreNameSheet({ storeName, onSave, onClose }: StoreNameSheetPro
         control={control}
         name="storeName"
         label="Store name"
-        hint="Your next receipts from this till get the same name."
+        hint="Later receipts from this checkout will get the same name."
         autoCapitalize="words"
         returnKeyType="done"
         onSubmitEditing={() => void submitForm()}

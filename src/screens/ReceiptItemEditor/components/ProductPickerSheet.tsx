@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { Fragment, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { ProductSummary } from "@api/queries/products";
@@ -6,6 +6,7 @@ import { MAX_SEARCH_LENGTH, useProductSearch } from "@api/queries/search";
 import { EmptyState } from "@components/feedback/EmptyState";
 import { Skeleton, SkeletonRows } from "@components/feedback/Skeleton";
 import { SearchField } from "@components/forms/SearchField";
+import { Divider } from "@components/layout/Divider";
 import { ProductRow } from "@components/products/ProductRow";
 import { QueryView } from "@components/queries/QueryView";
 import { Sheet } from "@components/sheets/Sheet";
@@ -65,12 +66,11 @@ function ProductPicker({ itemName, onSelect }: ProductPickerProps) {
               />
             ) : (
               <View style={styles.results}>
-                {products.map((product) => (
-                  <ProductRow
-                    key={product.id}
-                    product={product}
-                    onPress={() => onSelect(product)}
-                  />
+                {products.map((product, index) => (
+                  <Fragment key={product.id}>
+                    {index > 0 && <Divider isInset />}
+                    <ProductRow product={product} onPress={() => onSelect(product)} />
+                  </Fragment>
                 ))}
               </View>
             )

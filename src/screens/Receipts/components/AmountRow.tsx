@@ -5,8 +5,8 @@ import { Touchable, type TouchableProps } from "@components/buttons/Touchable";
 import { PendingBadge } from "@components/feedback/Badge";
 import { cardGroupStyles } from "@components/layout/CardGroup";
 import { AppText } from "@components/typography/AppText";
+import { NameText } from "@components/typography/NameText";
 import { useLayoutSize } from "@hooks/useLayoutSize";
-import { attachUnits } from "@utils/text";
 
 type AmountRowProps = Omit<TouchableProps, "label" | "children" | "style"> & {
   title: string;
@@ -36,9 +36,9 @@ export function AmountRow({
     >
       {!isLargeText && !isNarrow && leading}
       <View style={!isLargeText && styles.texts}>
-        <AppText weight={isTitleBold ? "semibold" : "regular"} numberOfLines={3}>
-          {attachUnits(title)}
-        </AppText>
+        <NameText weight={isTitleBold ? "semibold" : "regular"} numberOfLines={3}>
+          {title}
+        </NameText>
         <AppText variant="small" color="muted" numberOfLines={3}>
           {subtitle}
         </AppText>

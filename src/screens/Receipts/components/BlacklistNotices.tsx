@@ -9,8 +9,10 @@ import { Icon } from "@components/media/Icon";
 import { AppText } from "@components/typography/AppText";
 import { radii, spacing } from "@constants/theme";
 import { createThemedStyles } from "@contexts/ThemeContext";
+import { useLayoutSize } from "@hooks/useLayoutSize";
 import { useWriteQueue } from "@hooks/useWriteQueue";
 import { formatShortDate } from "@utils/dates";
+import { attachUnits } from "@utils/text";
 
 const TITLE = "You bought a blacklisted product";
 /** Each dismissal brings up the next notice. */
@@ -20,6 +22,7 @@ export function BlacklistNotices() {
   const styles = useStyles();
   const navigation = useNavigation();
   const { enqueue } = useWriteQueue();
+  const { isLargeText, isNarrow } = useLayoutSize();
   const notices = useBlacklistNotices().slice(0, MAX_VISIBLE_COUNT);
 
   return notices.map(({ productId, itemName, receiptId, purchasedAt }) => {
@@ -31,13 +34,13 @@ export function BlacklistNotices() {
           onPress={() => navigation.navigate("ReceiptDetail", { receiptId })}
           style={styles.content}
         >
-          <Icon name="alert-octagon" color="danger" />
+          {!isLargeText && !isNarrow && <Icon name="alert-octagon" color="danger" />}
           <View style={styles.texts}>
             <AppText variant="small" weight="semibold">
               {TITLE}
             </AppText>
             <AppText variant="small" numberOfLines={3}>
-              {message}
+              {attachUnits(message)}
             </AppText>
           </View>
         </Touchable>

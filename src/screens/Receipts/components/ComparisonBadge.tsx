@@ -5,7 +5,7 @@ import { Badge } from "@components/feedback/Badge";
 
 export function ComparisonBadge({ comparison }: { comparison: Schemas["SpendingComparison"] }) {
   const { throughDate, isWholeMonth, changePercent } = comparison;
-  const period = format(parseISO(throughDate), isWholeMonth ? "'in' MMMM" : "'by' d MMMM");
+  const period = format(parseISO(throughDate), isWholeMonth ? "'in' MMMM" : "'by' d\u00A0MMMM");
 
   if (changePercent < 0) {
     return <Badge icon="trending-down" label={`${-changePercent}% less than ${period}`} />;

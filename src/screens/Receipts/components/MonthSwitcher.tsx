@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useSpendingMonths } from "@api/queries/spending";
 import { IconButton } from "@components/buttons/IconButton";
 import { Touchable } from "@components/buttons/Touchable";
-import { Icon } from "@components/media/Icon";
+import { InlineIcon } from "@components/media/InlineIcon";
 import { OptionSheet } from "@components/sheets/OptionSheet";
 import { AppText } from "@components/typography/AppText";
 import { sizes, spacing } from "@constants/theme";
@@ -52,7 +52,7 @@ export function MonthSwitcher({ month, onChange }: MonthSwitcherProps) {
         <AppText variant="small" weight="medium" color="muted" align="center" style={styles.label}>
           {formatMonth(month)}
         </AppText>
-        <Icon name="chevron-down" size={16} color="muted" />
+        <InlineIcon name="chevron-down" size={16} color="muted" />
       </Touchable>
       <IconButton
         icon="chevron-right"

@@ -36,7 +36,7 @@ function describeReceipt(
 ): string {
   const day = formatRelativeDate(purchasedAt, today);
   if (state === "fetching")
-    return joinDetails(day, isOnline ? "Fetching items" : "Items will load online");
+    return joinDetails(day, isOnline ? "Fetching items" : "Waiting for items");
   if (state === "fetchFailed") return joinDetails(day, "Items didn't load");
   const itemLabel = itemCount === 0 ? "No items" : formatCount(itemCount, "item");
   return joinDetails(`${day}, ${formatTime(purchasedAt)}`, getOperationLabel(opType) ?? itemLabel);
@@ -106,7 +106,7 @@ const useStyles = createThemedStyles((colors) => ({
   deleteButton: {
     alignItems: "center",
     justifyContent: "center",
-    minWidth: 80,
+    minWidth: 64,
     paddingHorizontal: spacing.md,
     backgroundColor: colors.alert,
   },

@@ -1,7 +1,7 @@
 import { Controller, type Control } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
-import { Field } from "@components/forms/Field";
+import { Field, useFieldStyles } from "@components/forms/Field";
 import { FormTextField } from "@components/forms/FormTextField";
 import { StarInput } from "@components/forms/StarInput";
 import { SwitchRow } from "@components/forms/SwitchRow";
@@ -14,6 +14,7 @@ import { MAX_TEXT_LENGTH, type ReviewFormValues } from "../reviewFormSchema";
 const STAR_LABELS = ["Tap a star to rate", "Terrible", "Poor", "Okay", "Good", "Excellent"];
 
 export function ReviewFields({ control }: { control: Control<ReviewFormValues> }) {
+  const fieldStyles = useFieldStyles();
   return (
     <>
       <Controller
@@ -21,7 +22,7 @@ export function ReviewFields({ control }: { control: Control<ReviewFormValues> }
         name="stars"
         render={({ field, fieldState }) => (
           <Field label="Rating" isLabelHidden error={fieldState.error?.message}>
-            <Card style={styles.rating}>
+            <Card style={[styles.rating, fieldState.invalid && fieldStyles.invalidBox]}>
               <StarInput value={field.value} onChange={field.onChange} />
               <AppText variant="small" weight="medium" color="muted" align="center">
                 {STAR_LABELS[field.value]}

@@ -2,7 +2,6 @@ import { useState } from "react";
 
 import { Viewfinder } from "@components/scanning/Viewfinder";
 import { Sheet } from "@components/sheets/Sheet";
-import { AppText } from "@components/typography/AppText";
 import { useDarkTabBar } from "@navigation/useDarkTabBar";
 import { LastViewedCard } from "@screens/History/components/LastViewedCard";
 import type { ScanResult } from "@utils/parseScanPayload";
@@ -38,10 +37,12 @@ export function LiveScanner({ onUnavailable }: { onUnavailable: () => void }) {
       >
         <LastViewedCard />
       </Viewfinder>
-      <Sheet isOpen={isTyping} title="Type the code" onClose={() => setIsTyping(false)}>
-        <AppText variant="small" color="muted">
-          Enter all the digits printed under the barcode.
-        </AppText>
+      <Sheet
+        isOpen={isTyping}
+        title="Type the code"
+        message="Enter all the digits printed under the barcode."
+        onClose={() => setIsTyping(false)}
+      >
         <TypedCodeForm shouldAutoFocus onResult={openTypedResult} />
       </Sheet>
     </>

@@ -5,6 +5,7 @@ import type { LoyaltyCard } from "@api/queries/cardOverlay";
 import { Touchable } from "@components/buttons/Touchable";
 import { PendingBadge } from "@components/feedback/Badge";
 import { Icon } from "@components/media/Icon";
+import { InlineIcon } from "@components/media/InlineIcon";
 import { AppText } from "@components/typography/AppText";
 import { radii, spacing } from "@constants/theme";
 import { createThemedStyles } from "@contexts/ThemeContext";
@@ -39,7 +40,7 @@ export function CardTile({ card }: { card: LoyaltyCard }) {
         <AppText variant="small" weight="medium" color="white">
           •••• {ending}
         </AppText>
-        <Icon name={card.format === "QR" ? "qrcode" : "barcode"} size={22} color="white" />
+        <InlineIcon name={card.format === "QR" ? "qrcode" : "barcode"} size={22} color="white" />
       </View>
     </Touchable>
   );
