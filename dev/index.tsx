@@ -2,11 +2,13 @@ import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { registerRootComponent } from "expo";
 
 import { Workbench } from "./controls/Workbench";
+import { preventClippedViewScrolling } from "./preview/clippedViews";
 import { createPreview } from "./preview/createPreview";
 import { installFontScaling } from "./preview/fontScale";
 
 async function startPhone() {
   installFontScaling();
+  preventClippedViewScrolling();
   // A phone has the icon font in its bundle, so it must not depend on the network later.
   await MaterialCommunityIcons.loadFont();
   window.preview = createPreview();

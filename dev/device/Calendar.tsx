@@ -15,6 +15,7 @@ import { Pressable, StyleSheet, Text, View } from "react-native";
 import type { CalendarProps } from "@device/types";
 
 const GRID_DAY_COUNT = 42;
+const WEEKDAY_NAMES = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"];
 
 /** A month grid. Each day is a button named like "4 January 2027". */
 export function Calendar(props: CalendarProps) {
@@ -33,11 +34,21 @@ export function Calendar(props: CalendarProps) {
         aria-label={format(day, "d MMMM yyyy")}
         disabled={isDisabled}
         onPress={() => onSelect(day)}
-        style={[styles.cell, isSameDay(day, value) && { borderColor: accentColor }]}
+        style={styles.cell}
       >
-        <Text allowFontScaling={false} style={[{ color }, isDisabled && styles.disabled]}>
-          {isSameMonth(day, month) ? day.getDate() : format(day, "d/M")}
-        </Text>
+        <View style={[styles.day, isSameDay(day, value) && { borderColor: accentColor }]}>
+          <Text
+            allowFontScaling={false}
+            style={[
+              styles.dayText,
+              { color },
+              !isSameMonth(day, month) && styles.muted,
+              isDisabled && styles.disabled,
+            ]}
+          >
+            {day.getDate()}
+          </Text>
+        </View>
       </Pressable>
     );
   }
@@ -50,7 +61,9 @@ export function Calendar(props: CalendarProps) {
         onPress={() => setMonth(addMonths(month, monthOffset))}
         style={styles.cell}
       >
-        <Text style={{ color }}>{symbol}</Text>
+        <Text allowFontScaling={false} style={[styles.arrow, { color: accentColor }]}>
+          {symbol}
+        </Text>
       </Pressable>
     );
   }
@@ -58,8 +71,15 @@ export function Calendar(props: CalendarProps) {
   return (
     <View style={styles.grid}>
       {renderMonthButton("Previous month", "‹", -1)}
-      <Text style={[styles.month, { color }]}>{format(month, "MMMM yyyy")}</Text>
+      <Text allowFontScaling={false} style={[styles.month, { color }]}>
+        {format(month, "MMMM yyyy")}
+      </Text>
       {renderMonthButton("Next month", "›", 1)}
+      {WEEKDAY_NAMES.map((name) => (
+        <Text key={name} allowFontScaling={false} style={[styles.weekday, styles.muted, { color }]}>
+          {name}
+        </Text>
+      ))}
       {Array.from({ length: GRID_DAY_COUNT }, (_, index) =>
         renderDay(addDays(startOfISOWeek(month), index)),
       )}
@@ -70,14 +90,19 @@ export function Calendar(props: CalendarProps) {
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
   month: { width: "71%", textAlign: "center", fontSize: 16, fontWeight: "600" },
-  cell: {
-    width: "14.2%",
-    height: 44,
+  arrow: { fontSize: 28 },
+  weekday: { width: "14.2%", textAlign: "center", fontSize: 12 },
+  cell: { width: "14.2%", height: 44, alignItems: "center", justifyContent: "center" },
+  day: {
+    width: 40,
+    height: 40,
     alignItems: "center",
     justifyContent: "center",
-    borderRadius: 22,
+    borderRadius: 20,
     borderWidth: 2,
     borderColor: "transparent",
   },
+  dayText: { fontSize: 16 },
+  muted: { opacity: 0.6 },
   disabled: { opacity: 0.3 },
 });

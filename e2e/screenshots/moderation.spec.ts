@@ -23,7 +23,7 @@ test("Add product", async ({ app, page, captureScreen }) => {
 
   await page.getByRole("button", { name: "Take a photo" }).click();
   await expect(page.getByRole("button", { name: "Change photo" })).toBeVisible();
-  await captureScreen("add-product");
+  await captureScreen("add-product", page.getByRole("button", { name: "Change photo" }));
 });
 
 test("the queue and the log", async ({ app, page, captureScreen }) => {

@@ -21,6 +21,10 @@ test("the comparison", async ({ app, page, captureScreen }) => {
   await page.getByRole("button", { name: /^Basket Lane, / }).click();
   await expect(page.getByText("Report this price")).toBeVisible();
   await captureScreen("prices-options");
+
+  await page.getByRole("button", { name: /^Report this price/ }).click();
+  await expect(page.getByText("Not sold in this store")).toBeVisible();
+  await captureScreen("prices-report");
 });
 
 test("a blacklisted product, without location", async ({ app, page, captureScreen }) => {
@@ -109,7 +113,15 @@ test("the in-app browser", async ({ app, page, captureScreen }) => {
   await expect(page.getByLabel("Loading page")).toBeVisible();
   await captureScreen("browser-loading");
 
+  await app.setPhoneState({ webPageStatus: "loaded" });
+  await expect(page.getByRole("button", { name: "Reload" })).toBeVisible();
+  await captureScreen("browser");
+
   await app.setPhoneState({ webPageStatus: "failed" });
   await expect(page.getByText("The page didn't load")).toBeVisible();
   await captureScreen("browser-error");
+
+  await app.launch({ route: { name: "Browser", params: { url: "greenmart" } } });
+  await expect(page.getByText("This link can't be opened")).toBeVisible();
+  await captureScreen("browser-invalid-link");
 });

@@ -36,6 +36,7 @@ test("a blacklisted product", async ({ app, page, captureScreen }) => {
   await expect(page.getByText("Turkey sausages")).toBeVisible();
   await app.setOffline(true);
   await captureScreen("product-blacklisted-offline");
+  await captureScreen("product-alternatives", getButton(page, /^Turkey sausages/));
 
   await getButton(page, /^On the watchdog blacklist/).click();
   await expect(page.getByText("Fair Basket Watch")).toBeVisible();
@@ -47,8 +48,11 @@ test("a long name, no photo and one price", async ({ app, page, captureScreen })
   await expect(page.getByText("Compare prices")).toBeVisible();
   await captureScreen("product-long-name");
 
-  await page.getByText(/^Seen only on/).scrollIntoViewIfNeeded();
-  await captureScreen("product-one-price");
+  await captureScreen("product-one-price", page.getByText(/^Seen only on/));
+
+  await getButton(page, /Quality score$/).click();
+  await expect(page.getByText(/^No quality agency/)).toBeVisible();
+  await captureScreen("product-not-rated-sheet");
 });
 
 test("a product with no data", async ({ app, page, captureScreen }) => {
@@ -73,6 +77,14 @@ test("a product that awaits review", async ({ app, page, captureScreen }) => {
   });
   await expect(page.getByText("Awaiting review")).toBeVisible();
   await captureScreen("product-pending");
+
+  await app.launch({
+    route: getProductRoute(id),
+    account: "member",
+    records: { products: [{ ...product, status: "hidden" }] },
+  });
+  await expect(page.getByText("Hidden by a moderator")).toBeVisible();
+  await captureScreen("product-hidden");
 });
 
 test("a product that does not load", async ({ app, page, captureScreen }) => {
@@ -108,4 +120,23 @@ test("an unknown product", async ({ app, page, captureScreen }) => {
   await app.launch({ route: getProductRoute(SAMPLE_GTINS.unknownBlacklisted) });
   await expect(page.getByText("On the watchdog blacklist")).toBeVisible();
   await captureScreen("product-unknown-blacklisted");
+});
+
+test("a product added offline", async ({ app, page, captureScreen }) => {
+  await app.launch({ account: "member", route: getProductRoute(SAMPLE_GTINS.unknown) });
+  await getButton(page, "Add product").click();
+  await page.getByRole("textbox", { name: "Name" }).fill("Rye bread, 400 g");
+  await getButton(page, /^Category/).click();
+  await page.getByRole("radio", { name: "Bakery" }).click();
+  await app.setOffline(true);
+  await getButton(page, "Send for review").click();
+  await expect(page.getByText("Waiting to be sent")).toBeVisible();
+  await captureScreen("product-queued");
+});
+
+test("a high-risk additive", async ({ app, page, captureScreen }) => {
+  await app.launch({ route: getProductRoute(SAMPLE_GTINS.sausages) });
+  await getButton(page, /^E250/).click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await captureScreen("product-additive-high-risk");
 });

@@ -73,7 +73,7 @@ test("a month with many categories", async ({ app, page, captureScreen }) => {
 test("swipe to delete", async ({ app, page, captureScreen }) => {
   await app.launch({ account: "member", route: RECEIPTS_TAB, records: { blacklistNotices: [] } });
   await swipeLeft(page.getByRole("button", { name: /^Cornerly/ }));
-  await captureScreen("receipts-swipe");
+  await captureScreen("receipts-swipe", page.getByRole("button", { name: /^Cornerly/ }));
 
   await page.getByRole("button", { name: "Delete receipt, Cornerly" }).click();
   await expect(page.getByRole("button", { name: "Undo" })).toBeVisible();
@@ -149,6 +149,7 @@ test("a receipt with a blacklisted product", async ({ app, page, captureScreen }
   await app.launch({ account: "member", route: getDetailRoute(SAMPLE_RECEIPT_IDS.blacklisted) });
   await expect(page.getByText("Blacklisted: Milk sausages, 450 g")).toBeVisible();
   await captureScreen("receipt-blacklisted");
+  await captureScreen("receipt-items", page.getByRole("button", { name: /^Product, Milk/ }));
 
   await page.getByRole("button", { name: "Cornerly, edit store" }).click();
   await expect(page.getByLabel("Store name")).toBeVisible();
@@ -171,6 +172,11 @@ test("entry by hand", async ({ app, page, captureScreen }) => {
   await expect(page.getByRole("button", { name: /^Whole milk/ })).toBeVisible();
   await captureScreen("receipt-item-product");
 
+  await page.getByLabel("Search products").fill("quince");
+  await expect(page.getByText("No products found")).toBeVisible();
+  await captureScreen("receipt-item-no-product");
+
+  await page.getByLabel("Search products").fill("Milk");
   await page.getByRole("button", { name: /^Whole milk/ }).click();
   await expect(page.getByRole("button", { name: "Unlink product" })).toBeVisible();
   await captureScreen("receipt-item");
@@ -210,4 +216,30 @@ test("a deleted receipt", async ({ app, page, captureScreen }) => {
   await app.launch({ account: "member", route: getDetailRoute("1-1-1") });
   await expect(page.getByText("No longer here")).toBeVisible();
   await captureScreen("receipt-missing");
+});
+
+test("receipts that were never loaded, offline", async ({ app, page, captureScreen }) => {
+  const faults = [{ kind: "offline" } as const];
+  await app.launch({ account: "member", route: RECEIPTS_TAB, faults });
+  await expect(page.getByText("You're offline")).toBeVisible();
+  await captureScreen("receipts-offline-uncached");
+
+  await app.launch({
+    account: "member",
+    route: getDetailRoute(SAMPLE_RECEIPT_IDS.itemized),
+    faults,
+  });
+  await expect(page.getByText("You're offline")).toBeVisible();
+  await captureScreen("receipt-offline-uncached");
+});
+
+test("a category without items", async ({ app, page, captureScreen }) => {
+  const route = { name: "CategoryItems", params: { month: "2024-01", category: "pets" } } as const;
+  await app.launch({ account: "member", route });
+  await expect(page.getByText("No items")).toBeVisible();
+  await captureScreen("receipts-category-empty");
+
+  await app.launch({ account: "member", route, faults: [{ kind: "slow" }] });
+  await expect(page.getByLabel("Loading items")).toBeVisible();
+  await captureScreen("receipts-category-loading");
 });

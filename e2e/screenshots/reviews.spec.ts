@@ -35,17 +35,17 @@ test("a product's reviews", async ({ app, page, captureScreen }) => {
 test("the states of the review list", async ({ app, page, captureScreen }) => {
   const route = getRoute("Product", SAMPLE_GTINS.bare);
   await app.launch({ route, faults: [{ kind: "status", status: 500, route: REVIEWS_ROUTE }] });
-  await scrollToTop(page.getByRole("button", { name: "Retry" }));
-  await captureScreen("reviews-error");
+  await captureScreen("reviews-error", page.getByText("Couldn't load this"));
 
   await app.clearFaults();
   await page.getByRole("button", { name: "Retry" }).click();
-  await scrollToTop(page.getByRole("button", { name: "Write the first review" }));
-  await captureScreen("reviews-empty");
+  await captureScreen("reviews-empty", page.getByText("No reviews yet"));
 
   await app.launch({ route, faults: [{ kind: "slow", route: REVIEWS_ROUTE }] });
-  await scrollToTop(page.getByRole("progressbar", { name: "Loading reviews" }));
-  await captureScreen("reviews-loading");
+  await captureScreen(
+    "reviews-loading",
+    page.getByRole("progressbar", { name: "Loading reviews" }),
+  );
 });
 
 test("the review editor", async ({ app, page, captureScreen }) => {
@@ -106,4 +106,13 @@ test("My reviews while loading", async ({ app, page, captureScreen }) => {
   await app.launch({ account: "member", path: "reviews", faults });
   await expect(page.getByRole("progressbar", { name: "Loading your reviews" })).toBeVisible();
   await captureScreen("my-reviews-loading");
+});
+
+test("a member's own review", async ({ app, page, captureScreen }) => {
+  await app.launch({ account: "member", route: getRoute("Product", SAMPLE_GTINS.milk) });
+  await captureScreen("reviews-own", page.getByRole("group", { name: "Your review" }));
+
+  await page.getByRole("button", { name: /^Options for your review/ }).click();
+  await expect(page.getByRole("button", { name: "Delete review" })).toBeVisible();
+  await captureScreen("reviews-own-options");
 });

@@ -82,7 +82,7 @@ test("a card added offline", async ({ app, page, captureScreen }) => {
   await page.getByLabel("Store name").fill("Fair");
   await page.getByLabel("Card number").fill("6332040030541927282");
   await page.getByRole("button", { name: "Save card" }).click();
-  await captureScreen("card-editor-error");
+  await captureScreen("card-editor-error", page.getByLabel("Card number"));
 
   await page.getByRole("button", { name: "Fairday" }).click();
   await page.getByRole("button", { name: "Scan the card" }).click();
@@ -124,7 +124,7 @@ test("coupons", async ({ app, page, captureScreen }) => {
   ];
   await app.launch({ route: COUPONS, account: "member", records: { offers } });
   await page.getByRole("button", { name: /^Copy code/ }).click();
-  await captureScreen("coupons-long");
+  await captureScreen("coupons-long", page.getByRole("button", { name: /^Copy code/ }));
 
   await page.getByRole("radio", { name: "Saved" }).click();
   await captureScreen("coupons-none-saved");
@@ -172,4 +172,17 @@ test("a moderator without offers", async ({ app, page, captureScreen }) => {
   await page.getByRole("tab", { name: "Offers" }).click();
   await expect(page.getByText("No offers yet")).toBeVisible();
   await captureScreen("moderation-offers-empty");
+
+  await page.getByRole("button", { name: "New offer" }).click();
+  await expect(page.getByLabel("Promo code")).toBeVisible();
+  await captureScreen("offer-editor-new");
+});
+
+test("editing a card", async ({ app, page, captureScreen }) => {
+  await app.launch({ route: WALLET, account: "member" });
+  await page.getByRole("button", { name: /^Greenmart/ }).click();
+  await page.getByRole("button", { name: "Card options" }).click();
+  await page.getByRole("button", { name: "Edit card" }).click();
+  await expect(page.getByLabel("Store name")).toHaveValue("Greenmart");
+  await captureScreen("card-editor");
 });

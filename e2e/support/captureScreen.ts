@@ -1,7 +1,7 @@
 import path from "node:path";
 
 import AxeBuilder from "@axe-core/playwright";
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 
 import { setLongTimersPaused } from "./longTimers";
 import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from "./viewports";
@@ -10,6 +10,7 @@ const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
 const ACCESSIBILITY_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"];
 const MAX_SETTLE_ATTEMPTS = 6;
 const SETTLE_INTERVAL_MS = 150;
+const RESIZE_DELAY_MS = 300;
 
 type Variant = {
   label: string;
@@ -36,7 +37,11 @@ const VARIANTS: Variant[] = [
 
 async function applyVariant(page: Page, { colorScheme, viewport, fontScale }: Variant) {
   await page.emulateMedia({ colorScheme });
-  await page.setViewportSize(viewport);
+  if (page.viewportSize()?.width !== viewport.width) {
+    await page.setViewportSize(viewport);
+    // An open sheet ignores a change of its content's height while it moves to fit the window.
+    await page.waitForTimeout(RESIZE_DELAY_MS);
+  }
   await page.evaluate((scale) => window.preview.setFontScale(scale), fontScale);
 }
 
@@ -87,13 +92,18 @@ async function saveStrip(page: Page, name: string, images: Buffer[]) {
 
 /**
  * Saves the current screen in every variant, side by side, as `screenshots/<name>.png`.
+ * Each variant is scrolled to `subject`, if one is given.
  * An accessibility violation in either theme fails the test once it has finished.
  */
-export async function captureScreen(page: Page, name: string) {
+export async function captureScreen(page: Page, name: string, subject?: Locator) {
   const images: Buffer[] = [];
   await setLongTimersPaused(page, true);
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
+    if (subject) {
+      await page.waitForTimeout(SETTLE_INTERVAL_MS);
+      await subject.evaluate((element) => element.scrollIntoView({ block: "center" }));
+    }
     images.push(await takeSettledScreenshot(page));
     if (THEME_VARIANTS.includes(variant)) {
       const violations = await findAccessibilityViolations(page);

@@ -1,4 +1,4 @@
-import { test as baseTest, expect } from "@playwright/test";
+import { test as baseTest, expect, type Locator } from "@playwright/test";
 
 import { type AppDriver, type Backend, createAppDriver } from "./appDriver";
 import { captureScreen } from "./captureScreen";
@@ -11,7 +11,7 @@ export type Options = { defaultBackend: Backend };
 
 type TestFixtures = Options & {
   app: AppDriver;
-  captureScreen: (name: string) => Promise<void>;
+  captureScreen: (name: string, subject?: Locator) => Promise<void>;
   server: DevServer;
 };
 
@@ -55,7 +55,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
   captureScreen: async ({ page }, use) => {
     await installLongTimerControl(page);
-    await use((name) => captureScreen(page, name));
+    await use((name, subject) => captureScreen(page, name, subject));
   },
 });
 

@@ -55,7 +55,11 @@ export function createFaultInjector() {
         await delayRequest(request, fault.delayMs);
         return fetch(request);
       case "status": {
-        const { status, code = "injected_fault", message = "Something went wrong." } = fault;
+        const {
+          status,
+          code = "injected_fault",
+          message = "Something went wrong on our side.",
+        } = fault;
         return new HttpError(status, code, message).toResponse();
       }
       case "lostResponse":
