@@ -56,9 +56,6 @@ export async function renderApp({ route, account, prepare }: RenderOptions = {})
   const { faults, phone } = environment;
 
   const appStateListeners = new Set<(status: AppStateStatus) => void>();
-  // The whole app updates from its own timers and requests, at moments that no `act` can wrap.
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-
   AppState.currentState = "active";
   jest.spyOn(AppState, "addEventListener").mockImplementation((type, listener) => {
     if (type === "change") {
