@@ -1,6 +1,8 @@
 """HTTP client for the operator's receipt lookup endpoint. docs/receipts.md has the contract."""
 
+import ssl
 import time
+from functools import cache
 from http import HTTPStatus
 
 import httpx
@@ -26,12 +28,19 @@ def request_fiscal_document(code: ReceiptCode, url: str, token: SecretStr | None
             json=_build_request_body(code),
             headers={"Authorization": f"Bearer {token.get_secret_value()}"} if token else {},
             timeout=httpx.Timeout(RESPONSE_TIMEOUT_SECONDS, connect=CONNECT_TIMEOUT_SECONDS),
+            verify=_get_ssl_context(),
         ) as response:
             _check_status(response)
             body = _read_body(response, deadline)
     except httpx.HTTPError:
         raise ReceiptLookupError(FetchFailure.UNREACHABLE) from None
     return parse_fiscal_document(body, code)
+
+
+@cache
+def _get_ssl_context() -> ssl.SSLContext:
+    """httpx would otherwise load the root certificates again for each request."""
+    return httpx.create_ssl_context()
 
 
 def _build_request_body(code: ReceiptCode) -> dict[str, str]:
