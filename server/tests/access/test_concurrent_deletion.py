@@ -78,4 +78,4 @@ def test_violation_is_still_a_server_error_while_the_account_exists(member_clien
     run_before_view(lambda: UserFactory(region="no-such-region"))
 
     with pytest.raises(IntegrityError):
-        member_client.get("/me")
+        member_client.patch("/me", json={"displayName": "Marina"})
