@@ -10,7 +10,7 @@ from hypothesis import settings as hypothesis_settings
 from sqlalchemy import Engine, event, text
 
 from dev.databases import create_database_if_missing, drop_database, get_sibling_database_url
-from dev.mail_sink import MailSink, find_free_port
+from dev.mail_sink import MailSink
 from dev.settings import create_dev_settings
 from tests.factories import UserFactory
 from tillfinch.app import create_app
@@ -42,7 +42,7 @@ def database_url():
 
 @pytest.fixture(scope="session")
 def running_mail_sink():
-    sink = MailSink(find_free_port())
+    sink = MailSink()
     sink.start()
     yield sink
     sink.stop()

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import select, update
 
-from dev.mail_sink import find_free_port
+from dev.ports import find_free_port
 from tillfinch.auth.models import SignInCode
 from tillfinch.database import db, get_utc_now
 

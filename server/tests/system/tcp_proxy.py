@@ -4,7 +4,7 @@ import socket
 from contextlib import suppress
 from threading import Thread
 
-from dev.mail_sink import find_free_port
+from dev.ports import find_free_port
 
 
 def _copy_bytes(source, destination):

@@ -10,8 +10,8 @@ import pytest
 import socketio
 
 from dev.databases import create_database_if_missing, drop_database
-from dev.mail_sink import find_free_port
-from dev.processes import is_port_open, run_process, run_redis, wait_until
+from dev.ports import find_free_port, is_port_open
+from dev.processes import run_process, run_redis, wait_until
 
 pytestmark = pytest.mark.deployment
 

@@ -12,7 +12,7 @@ import pytest
 import socketio
 from sqlalchemy import make_url
 
-from dev.mail_sink import find_free_port
+from dev.ports import find_free_port
 from dev.processes import build_environment, run_gunicorn, run_redis, wait_until
 from tests.factories import ProductFactory
 from tests.system.tcp_proxy import TcpProxy
