@@ -1,13 +1,8 @@
 """Lets `flask --app dev.cli <command>` work on the development database."""
 
-import gc
-
 from dev.settings import create_dev_settings
 from tillfinch.app import create_app
 from tillfinch.database import require_database
 
 app = create_app(create_dev_settings())
 require_database(app)
-
-# The garbage collector would otherwise scan every start-up object again when the process exits.
-gc.freeze()
