@@ -3,7 +3,7 @@ from collections.abc import Sequence
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
-from tillfinch.database import db
+from tillfinch.database import AnyRow, db
 from tillfinch.prices.models import IS_VISIBLE, PriceEntry
 from tillfinch.stores.models import Store
 from tillfinch.stores.names import get_store_name_key
@@ -32,7 +32,7 @@ def register_store(region_id: str, name: str, coordinates: tuple[float, float] |
     return store
 
 
-def list_stores(region_id: str) -> Sequence[Store]:
+def list_stores(region_id: str) -> Sequence[AnyRow]:
     """Return the stores to choose from. A typed name is offered only while it has a price."""
     # With a limit this is a lookup per store; EXISTS may be planned as a scan of all prices.
     has_visible_price = (
@@ -42,8 +42,8 @@ def list_stores(region_id: str) -> Sequence[Store]:
         .scalar_subquery()
         .is_not(None)
     )
-    return db.session.scalars(
-        select(Store)
+    return db.session.execute(
+        select(Store.id, Store.name, Store.lat, Store.lng, Store.is_registered)
         .where(Store.region_id == region_id, Store.is_registered | has_visible_price)
         .order_by(Store.name_key)
     ).all()
