@@ -10,7 +10,7 @@ test("a product from top to bottom", async ({ app, page, captureScreen }) => {
   await getButton(page, /Average price$/).click();
   await page.getByRole("img", { name: /^Price chart/ }).click();
   await expect(page.getByText(/^89.50.₽ on/)).toBeVisible();
-  await captureScreen("product-prices");
+  await captureScreen("product-prices", page.getByRole("img", { name: /^Price chart/ }));
 });
 
 test("the sheets of a product", async ({ app, page, captureScreen }) => {

@@ -18,6 +18,9 @@ import { useToday } from "@hooks/useToday";
 import { useWriteQueue } from "@hooks/useWriteQueue";
 import { describeOfferEnd } from "@utils/offers";
 
+/** Fits about twelve letters of a code on one line. */
+const CODE_MAX_FONT_SCALE = 1.75;
+
 export function OfferCard({ offer }: { offer: Offer }) {
   const { id, title, code, url, validUntil } = offer;
   const styles = useStyles();
@@ -61,7 +64,12 @@ export function OfferCard({ offer }: { offer: Offer }) {
               onPress={() => copyText(code, "Code copied")}
               style={styles.codeButton}
             >
-              <AppText weight="semibold" color="primary" style={styles.code}>
+              <AppText
+                weight="semibold"
+                color="primary"
+                maxFontSizeMultiplier={CODE_MAX_FONT_SCALE}
+                style={styles.code}
+              >
                 {code}
               </AppText>
               <InlineIcon name="content-copy" size={20} color="primary" />
@@ -107,6 +115,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.control,
     borderColor: colors.primary,
   },
-  code: { flexShrink: 1, letterSpacing: 1 },
+  code: { flexShrink: 1, minWidth: 0, letterSpacing: 1 },
   openButton: { flexGrow: 1, paddingHorizontal: spacing.lg },
 }));

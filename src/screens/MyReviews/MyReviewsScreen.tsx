@@ -28,6 +28,7 @@ export function MyReviewsScreen({ navigation }: RootScreenProps<"MyReviews">) {
               message="Scan something you've bought and tell other shoppers what you think."
               action={{
                 label: "Scan a product",
+                icon: "barcode-scan",
                 onPress: () => navigation.popTo("Tabs", { screen: "Scan" }),
               }}
             />

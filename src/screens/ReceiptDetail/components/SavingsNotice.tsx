@@ -81,7 +81,7 @@ function ComparisonRow({ title, paidMinor, storeMinor, onPress }: ComparisonRowP
       subtitle={`${formatMoney(storeMinor)}, you paid ${formatMoney(paidMinor)}`}
       isTitleBold={!onPress}
       hasChevron={false}
-      value={isLargeText ? difference : undefined}
+      value={isLargeText ? `Difference ${difference}` : undefined}
       trailing={
         !isLargeText && (
           <AppText

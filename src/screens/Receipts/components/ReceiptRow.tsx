@@ -8,7 +8,6 @@ import { Touchable } from "@components/buttons/Touchable";
 import { Avatar } from "@components/media/Avatar";
 import { Icon } from "@components/media/Icon";
 import { AppText } from "@components/typography/AppText";
-import { spacing } from "@constants/theme";
 import { createThemedStyles } from "@contexts/ThemeContext";
 import { useIsOnline } from "@hooks/useIsOnline";
 import { useMoney } from "@hooks/useMoney";
@@ -20,6 +19,8 @@ import { formatCount, joinDetails } from "@utils/text";
 import { useDeleteReceipt } from "../hooks/useDeleteReceipt";
 import { AmountRow } from "./AmountRow";
 
+/** The label fills its button at this scale. */
+const DELETE_LABEL_MAX_FONT_SCALE = 1.4;
 const ACCESSIBILITY_ACTIONS = [{ name: "delete", label: "Delete" }];
 
 const avatarsByState = {
@@ -71,7 +72,12 @@ export function ReceiptRow({ receipt }: { receipt: ListedReceipt }) {
           style={styles.deleteButton}
         >
           <Icon name="trash-can-outline" size={22} color="white" />
-          <AppText variant="caption" weight="medium" color="white">
+          <AppText
+            variant="caption"
+            weight="medium"
+            color="white"
+            maxFontSizeMultiplier={DELETE_LABEL_MAX_FONT_SCALE}
+          >
             Delete
           </AppText>
         </Touchable>
@@ -106,8 +112,7 @@ const useStyles = createThemedStyles((colors) => ({
   deleteButton: {
     alignItems: "center",
     justifyContent: "center",
-    minWidth: 64,
-    paddingHorizontal: spacing.md,
+    width: 64,
     backgroundColor: colors.alert,
   },
 }));
