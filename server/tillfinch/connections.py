@@ -16,7 +16,6 @@ from tillfinch.config import Settings
 
 CONNECT_TIMEOUT_SECONDS = 3
 MAX_UNCHECKED_IDLE_SECONDS = 1
-TRANSACTION_POOL_SIZE = 10
 READ_ONLY_BIND_KEY = "read_only"
 
 _READ_ONLY_PARAMETERS = {
@@ -27,6 +26,10 @@ _READ_ONLY_PARAMETERS = {
     "max_parallel_workers_per_gather": "0",
     "work_mem": "32MB",
 }
+
+
+def is_get_request() -> bool:
+    return has_request_context() and request.method in ("GET", "HEAD")
 
 
 class RoutingSession(Session):
@@ -43,8 +46,7 @@ class RoutingSession(Session):
         self._is_writing_allowed = False
 
     def get_bind(self, *args: object, **kwargs: object) -> Engine:
-        is_get_request = has_request_context() and request.method in ("GET", "HEAD")
-        if is_get_request and not self._is_writing_allowed:
+        if is_get_request() and not self._is_writing_allowed:
             return self._read_only_engine
         return self._transaction_engine
 
@@ -87,7 +89,7 @@ def build_engine_config(settings: Settings, statement_timeout_seconds: int) -> d
     return {
         "SQLALCHEMY_DATABASE_URI": settings.database_url,
         "SQLALCHEMY_ENGINE_OPTIONS": _build_pool_options(
-            TRANSACTION_POOL_SIZE, statement_timeout_seconds, {}
+            settings.database_pool_size, statement_timeout_seconds, {}
         ),
         "SQLALCHEMY_BINDS": {
             READ_ONLY_BIND_KEY: {

@@ -6,16 +6,12 @@ from typing import NoReturn
 import kombu.exceptions
 import sqlalchemy.exc
 import structlog
-from flask import Flask, Response, current_app, g
+from flask import Flask, Response
 from pydantic import ValidationError
-from sqlalchemy import inspect, select
-from sqlalchemy.orm.exc import StaleDataError
 from werkzeug.exceptions import HTTPException
 
-from tillfinch.database import db
 from tillfinch.logs import describe_exception
 from tillfinch.schemas import ApiModel
-from tillfinch.users.models import User
 
 logger = structlog.get_logger()
 
@@ -40,11 +36,6 @@ class ApiError(Exception):
         self.status = status
         self.code = code
         self.message = message
-
-
-def create_account_deleted_error() -> ApiError:
-    """On this code, the app also erases the account's unsent writes."""
-    return ApiError(401, "account_deleted", "Your account has been deleted.")
 
 
 def raise_validation_error(error: ValidationError) -> NoReturn:
@@ -90,34 +81,10 @@ def _handle_unexpected_error(error: Exception) -> Response:
     return _build_response(500, "internal_error", "Something went wrong on our side.")
 
 
-def _is_current_account_deleted() -> bool:
-    if "user" not in g:
-        return False
-    db.session.rollback()
-    # Reading `id` would reload the expired instance, which fails if its row is gone.
-    [user_id] = inspect(g.user).identity
-    return db.session.scalar(select(User.id).filter_by(id=user_id)) is None
-
-
-def _handle_missing_row(error: Exception) -> Response:
-    """The account can be deleted between a request's authentication and its commit."""
-    if _is_current_account_deleted():
-        return _handle_api_error(create_account_deleted_error())
-    if current_app.testing:
-        raise error
-    return _handle_unexpected_error(error)
-
-
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, _handle_api_error)
     app.register_error_handler(HTTPException, _handle_http_exception)
     app.register_error_handler(RecursionError, _handle_recursion_error)
-    for error_class in (
-        sqlalchemy.exc.IntegrityError,
-        sqlalchemy.exc.NoResultFound,
-        StaleDataError,
-    ):
-        app.register_error_handler(error_class, _handle_missing_row)
     for exception_class, setting_name in (
         (sqlalchemy.exc.OperationalError, "DATABASE_URL"),
         (sqlalchemy.exc.TimeoutError, "DATABASE_POOL_SIZE"),

@@ -1,3 +1,5 @@
+import io
+
 import pytest
 from sqlalchemy import insert, text
 from sqlalchemy.exc import InternalError
@@ -29,3 +31,20 @@ def test_prepared_statements_outlive_a_get_request(app, client):
         statements = db.session.scalars(text("SELECT statement FROM pg_prepared_statements")).all()
 
     assert any("FROM regions" in statement for statement in statements)
+
+
+def test_json_body_is_received_without_holding_a_connection(member_client):
+    connection_counts = set()
+
+    class CountingStream(io.BytesIO):
+        def readinto(self, buffer):
+            connection_counts.add(db.engine.pool.checkedout())
+            return super().readinto(buffer)
+
+    db.session.commit()
+
+    member_client.patch(
+        "/me", input_stream=CountingStream(b'{"region": "kazan"}'), content_type="application/json"
+    )
+
+    assert connection_counts == {0}

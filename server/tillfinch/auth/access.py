@@ -5,7 +5,9 @@ from typing import Any, cast
 from flask import Response, g, request
 from flask_openapi import OpenAPI
 
-from tillfinch.auth.tokens import create_unauthorized_error, get_user_by_token
+from tillfinch.auth.account_lock import enable_account_lock
+from tillfinch.auth.tokens import create_unauthorized_error, get_account, verify_token
+from tillfinch.connections import is_get_request
 from tillfinch.errors import ApiError
 from tillfinch.users.models import User
 
@@ -34,6 +36,16 @@ def get_current_user() -> User:
     return user
 
 
+def _authenticate(token: str) -> User:
+    user_id = verify_token(token)
+    if not is_get_request():
+        # A body can arrive slowly, and must not hold a connection or the lock meanwhile.
+        if request.mimetype != "multipart/form-data":
+            request.get_data()
+        enable_account_lock(user_id)
+    return get_account(user_id)
+
+
 def _enforce_security(security: Security | None) -> None:
     if security == PUBLIC:
         return
@@ -43,7 +55,7 @@ def _enforce_security(security: Security | None) -> None:
     if authorization is None and security == GUEST:
         return
     if authorization is not None and authorization.token:
-        g.user = get_user_by_token(authorization.token)
+        g.user = _authenticate(authorization.token)
     user = get_current_user()
     if security == MODERATOR and not user.is_moderator:
         raise ApiError(403, "forbidden", "Only moderators can do this.")

@@ -15,7 +15,7 @@ limit_by_address = limiter.limit(lambda: get_settings().sign_in_limit_per_addres
 
 @limiter.request_filter
 def _is_exempt() -> bool:
-    """Looking up the limits of a route that has none is a measurable share of its request."""
+    """Skip the costly lookup of limits. A limit on a route outside `auth` would be ignored."""
     return request.blueprint != "auth"
 
 

@@ -7,7 +7,7 @@ from sqlalchemy import bindparam, select
 
 from tillfinch.config import get_settings
 from tillfinch.database import db, get_utc_now
-from tillfinch.errors import ApiError, create_account_deleted_error
+from tillfinch.errors import ApiError
 from tillfinch.users.models import User
 
 TOKEN_LIFETIME = timedelta(days=90)
@@ -35,6 +35,11 @@ def create_unauthorized_error() -> ApiError:
     return ApiError(401, "unauthorized", "Sign in to continue.")
 
 
+def create_account_deleted_error() -> ApiError:
+    """On this code, the app also erases the account's unsent writes."""
+    return ApiError(401, "account_deleted", "Your account has been deleted.")
+
+
 # A phone sends several requests for one screen, and decoding costs nearly as much as a query.
 @lru_cache(maxsize=10_000)
 def _decode_token(token: str, secret: str) -> tuple[UUID, float]:
@@ -52,11 +57,16 @@ def _decode_token(token: str, secret: str) -> tuple[UUID, float]:
     return UUID(claims["sub"]), claims["exp"]
 
 
-def get_user_by_token(token: str) -> User:
-    """Raise a 401 error if `token` is malformed, forged or expired, or its account was deleted."""
+def verify_token(token: str) -> UUID:
+    """Return the user id, or raise a 401 error if `token` is malformed, forged or expired."""
     user_id, expiry_timestamp = _decode_token(token, _get_secret())
     if expiry_timestamp <= get_utc_now().timestamp():
         raise create_unauthorized_error()
+    return user_id
+
+
+def get_account(user_id: UUID) -> User:
+    """Raise a 401 error if the account was deleted."""
     user = db.session.scalar(_SELECT_USER, {"user_id": user_id})
     if user is None:
         raise create_account_deleted_error()

@@ -12,7 +12,6 @@ from tillfinch.cards.schemas import CardInput
 from tillfinch.database import db
 from tillfinch.errors import ApiError
 from tillfinch.events.publishing import AccountTopic, publish_account_change
-from tillfinch.users.service import lock_user
 
 MAX_CARD_COUNT = 200
 
@@ -27,7 +26,6 @@ def list_cards(user_id: UUID) -> Sequence[LoyaltyCard]:
 
 def save_card(user_id: UUID, card_id: UUID, card_input: CardInput) -> LoyaltyCard:
     """Create the card, or replace it unless the stored version has a later `edited_at`."""
-    lock_user(user_id)
     card = db.session.get(LoyaltyCard, (user_id, card_id))
     if card is None:
         _require_creatable_card(user_id, card_id)
@@ -54,7 +52,6 @@ def record_card_use(user_id: UUID, card_id: UUID, used_at: datetime) -> None:
 
 def delete_card(user_id: UUID, card_id: UUID) -> None:
     """An unknown `card_id` gets a tombstone too, since its creation may still be in transit."""
-    lock_user(user_id)
     db.session.execute(delete(LoyaltyCard).filter_by(user_id=user_id, id=card_id))
     db.session.execute(
         insert(CardTombstone).values(user_id=user_id, card_id=card_id).on_conflict_do_nothing()

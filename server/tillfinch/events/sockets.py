@@ -6,7 +6,7 @@ from flask import Flask
 from flask_socketio import SocketIO, join_room, leave_room, rooms
 from socketio import RedisManager
 
-from tillfinch.auth.tokens import get_user_by_token
+from tillfinch.auth.tokens import get_account, verify_token
 from tillfinch.config import Settings
 from tillfinch.errors import ApiError
 from tillfinch.events.publishing import MODERATORS_ROOM, get_account_room, get_product_room
@@ -24,7 +24,7 @@ def _handle_connect(auth: object = None) -> bool:
     if token is None:
         return True
     try:
-        user = get_user_by_token(str(token))
+        user = get_account(verify_token(str(token)))
     except ApiError:
         return False
     join_room(get_account_room(user.id))

@@ -27,7 +27,7 @@ from tillfinch.moderation.targets import (
 from tillfinch.prices.models import PriceEntry
 from tillfinch.prices.summary import get_average_prices
 from tillfinch.products.models import Product
-from tillfinch.products.summaries import get_summaries
+from tillfinch.products.summaries import get_summaries_without_prices
 from tillfinch.reviews.models import Review
 from tillfinch.stores.models import Store
 from tillfinch.users.models import User
@@ -40,7 +40,7 @@ def build_items(targets: Collection[Target]) -> dict[str, ModerationItem]:
     gtins = {get_gtin(target) for target in targets}
     statement = select(Product.id, Product.image_url).where(Product.id.in_(gtins))
     image_urls = dict(db.session.execute(statement).all())
-    summaries = get_summaries(gtins)
+    summaries = get_summaries_without_prices(gtins)
     author_names = _get_author_names(targets)
     reports = _count_reports(targets)
     prices = _describe_prices([target for target in targets if isinstance(target, PriceEntry)])

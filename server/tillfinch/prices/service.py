@@ -21,7 +21,6 @@ from tillfinch.products.lookup import get_visible_product
 from tillfinch.regions.service import get_region
 from tillfinch.stores.service import get_or_create_store
 from tillfinch.users.models import User
-from tillfinch.users.service import lock_user
 
 OUTLIER_FACTOR = 5
 
@@ -31,7 +30,6 @@ def submit_price(user: User, submission: PriceSubmission) -> PriceEntry:
 
     A replay changes nothing, and neither does repeating an amount that is not hidden.
     """
-    lock_user(user.id)
     if replayed_entry := db.session.get(PriceEntry, submission.id):
         if replayed_entry.user_id != user.id:
             raise ApiError(409, "id_conflict", "This price couldn't be saved. Add it again.")

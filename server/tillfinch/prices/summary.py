@@ -54,7 +54,9 @@ def compute_average(price_totals: Sequence[int]) -> int | None:
     return divide_half_up(total, entry_count) if entry_count else None
 
 
-def build_history(daily_price_totals: Sequence[Any] | None) -> tuple[int | None, list[PricePoint]]:
+def compute_average_and_history(
+    daily_price_totals: Sequence[Any] | None,
+) -> tuple[int | None, list[PricePoint]]:
     """Return the average of all days' prices, and the average of each day."""
     if daily_price_totals is None:
         return None, []

@@ -12,7 +12,7 @@ from tillfinch.prices.summary import IS_COUNTED, get_window_parameters
 from tillfinch.products.lookup import get_visible_row, select_product
 from tillfinch.products.models import Product, ProductStatus
 from tillfinch.products.schemas import Alternative, AlternativeReason, ProductSummary
-from tillfinch.products.summaries import FINDINGS, SELECT_SUMMARIES, convert_summary_row
+from tillfinch.products.summaries import FINDINGS, SELECT_SUMMARIES, build_listed_summary
 from tillfinch.quality.service import build_verdict
 from tillfinch.users.models import User
 
@@ -120,7 +120,7 @@ def find_alternatives(gtin: str, region: str | None, viewer: User | None) -> lis
         return []
     ranked_alternatives = []
     for candidate in _find_candidates(product, own_standing, region):
-        summary = convert_summary_row(candidate)
+        summary = build_listed_summary(candidate)
         standing = Standing(_get_highest_hazard(candidate), summary.quality_score)
         reason = _find_reason(standing, own_standing)
         if reason and not summary.blacklisted:

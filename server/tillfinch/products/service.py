@@ -2,7 +2,11 @@ from tillfinch.additives.extraction import find_additive_mentions
 from tillfinch.database import AnyRow
 from tillfinch.prices.comparison import LOWEST_PRICE
 from tillfinch.prices.schemas import LowestPrice, PriceSummary
-from tillfinch.prices.summary import DAILY_PRICE_TOTALS, build_history, get_window_parameters
+from tillfinch.prices.summary import (
+    DAILY_PRICE_TOTALS,
+    compute_average_and_history,
+    get_window_parameters,
+)
 from tillfinch.products.composition import describe_additives, split_composition
 from tillfinch.products.lookup import find_product, get_visible_row, select_product
 from tillfinch.products.models import Product, ProductStatus
@@ -19,7 +23,7 @@ _SELECT_DETAIL = select_product(
 
 
 def _build_price_summary(product: AnyRow) -> PriceSummary:
-    average_minor, history = build_history(product.daily_price_totals)
+    average_minor, history = compute_average_and_history(product.daily_price_totals)
     summary = PriceSummary(average_minor=average_minor, history=history)
     if product.lowest_price:
         amount_minor, store_name, summary.store_count = product.lowest_price

@@ -40,15 +40,15 @@ def build_summary(row: AnyRow, verdict: Verdict, average_minor: int | None) -> P
     )
 
 
-def convert_summary_row(row: AnyRow) -> ProductSummary:
+def build_listed_summary(row: AnyRow) -> ProductSummary:
     """`row` has the columns of `SELECT_SUMMARIES`."""
     return build_summary(row, build_verdict(row.findings), compute_average(row.price_totals))
 
 
-def get_summaries(gtins: Collection[str]) -> dict[str, ProductSummary]:
-    """Return the products of `gtins` in any status, without prices."""
+def get_summaries_without_prices(gtins: Collection[str]) -> dict[str, ProductSummary]:
+    """Return the products of `gtins` in any status."""
     rows = fetch_rows(_SELECT_BY_GTINS, {"gtins": list(gtins), **get_window_parameters(None)})
-    return {row.id: convert_summary_row(row) for row in rows}
+    return {row.id: build_listed_summary(row) for row in rows}
 
 
 def list_active_summaries(gtins: Sequence[str], region: str | None) -> list[ProductSummary]:
@@ -57,4 +57,4 @@ def list_active_summaries(gtins: Sequence[str], region: str | None) -> list[Prod
         return []
     parameters = {"gtins": list(gtins), **get_window_parameters(region)}
     rows = fetch_rows(_SELECT_ACTIVE_BY_GTINS, parameters).all()
-    return sorted(map(convert_summary_row, rows), key=lambda summary: gtins.index(summary.id))
+    return sorted(map(build_listed_summary, rows), key=lambda summary: gtins.index(summary.id))

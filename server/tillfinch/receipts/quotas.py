@@ -29,7 +29,7 @@ def check_receipt_quota(new_receipt: Receipt) -> None:
 
 
 def check_photo_quota(receipt: Receipt) -> None:
-    """A receipt that has a photo can always get another in its place, so a replay succeeds."""
+    """A receipt's photo can always be replaced, so a replay succeeds."""
     if receipt.photo_file_name is not None:
         return
     if _count_other_receipts(receipt, Receipt.photo_file_name.is_not(None)) >= MAX_PHOTO_COUNT:

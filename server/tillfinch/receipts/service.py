@@ -19,7 +19,6 @@ from tillfinch.receipts.schemas import ReceiptCreation, ReceiptListQuery
 from tillfinch.schemas import PAGE_SIZE
 from tillfinch.uploads.service import delete_private_image, store_private_image
 from tillfinch.users.models import User
-from tillfinch.users.service import lock_user
 from tillfinch.users.signals import account_deleting
 
 
@@ -78,7 +77,6 @@ def create_receipt(user_id: UUID, creation: ReceiptCreation) -> Receipt:
     )
     receipt = get_receipt(user_id, public_id, lock=True)
     if inserted_id is not None:
-        lock_user(user_id)
         quotas.check_receipt_quota(receipt)
     if creation.store_name and (inserted_id is not None or receipt.store_name is None):
         preferences.set_store_name(receipt, creation.store_name)
@@ -98,7 +96,6 @@ def attach_photo(user_id: UUID, public_id: str, photo: FileStorage) -> None:
     file_name = store_private_image(photo)
     try:
         receipt = get_receipt(user_id, public_id, lock=True)
-        lock_user(user_id)
         quotas.check_photo_quota(receipt)
         _delete_photo_file(receipt.photo_file_name)
         receipt.photo_file_name = file_name

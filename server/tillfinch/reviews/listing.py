@@ -16,7 +16,7 @@ from tillfinch.database import AnyRow, fetch_rows
 from tillfinch.moderation.models import Flag
 from tillfinch.products.lookup import get_visible_row, select_product
 from tillfinch.products.models import Product, compute_rating_average
-from tillfinch.products.summaries import get_summaries
+from tillfinch.products.summaries import get_summaries_without_prices
 from tillfinch.reviews.models import IS_VISIBLE, Review, StarCount, Thanks
 from tillfinch.reviews.schemas import (
     OwnReview,
@@ -101,6 +101,6 @@ def list_product_reviews(gtin: str, viewer: User | None, query: PageQuery) -> Pr
 
 def list_own_reviews(user: User, query: PageQuery) -> OwnReviewPage:
     reviews = _fetch_reviews(_SELECT_OWN_NEWEST, viewer_id=user.id, offset=query.offset)
-    products = get_summaries({review.product_id for review in reviews})
+    products = get_summaries_without_prices({review.product_id for review in reviews})
     items = [OwnReview(review=review, product=products[review.product_id]) for review in reviews]
     return OwnReviewPage.from_lookahead(items, query.page)

@@ -15,7 +15,6 @@ from tillfinch.uploads.service import (
     store_public_image,
 )
 from tillfinch.users.models import User
-from tillfinch.users.service import lock_user
 
 
 def submit_product(user: User, submission: ProductSubmission) -> Product:
@@ -35,7 +34,6 @@ def submit_product(user: User, submission: ProductSubmission) -> Product:
         is_unchanged = has_same_details and _has_same_photo(product, image)
         _check_replaceable(product, user, is_unchanged)
         if is_new:
-            lock_user(user.id)
             check_submission_quota(user, submission.gtin)
         replaced_urls = [product.image_url, product.thumbnail_url]
         _apply_submission(product, user, submission, image)

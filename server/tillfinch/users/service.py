@@ -1,5 +1,3 @@
-from uuid import UUID
-
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
@@ -19,11 +17,6 @@ def find_user_by_email(email: str) -> User | None:
 def get_or_create_user(email: str) -> User:
     db.session.execute(insert(User).values(email=email).on_conflict_do_nothing())
     return db.session.scalars(select(User).where(User.email == email)).one()
-
-
-def lock_user(user_id: UUID) -> None:
-    """Serialise the transactions of one user, so that each sees the rows of the last."""
-    db.session.execute(select(User.id).filter_by(id=user_id).with_for_update(key_share=True))
 
 
 def update_profile(user: User, update: ProfileUpdate) -> None:

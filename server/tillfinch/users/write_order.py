@@ -20,7 +20,6 @@ _HEADER_EXPRESSION = re.compile(r"([a-z0-9]{1,32}):([0-9]{1,9})")
 
 
 def _record_write_sequence(session: Session) -> None:
-    """Runs last in the transaction, so that the row's lock is short and cannot deadlock."""
     if not has_request_context():
         return
     match = _HEADER_EXPRESSION.fullmatch(request.headers.get("Write-Sequence", ""))
