@@ -69,7 +69,7 @@ export function createPriceRecords() {
     createPrice(sausages, FAIRDAY, 26900, 0),
     createPrice(milk, GREENMART, 8900, 0),
     createPrice(milk, CORNERLY, 9990, 0),
-    createPrice(longName, LONG_NAME_STORE, 123450, 4, { source: "user" }),
+    createPrice(longName, LONG_NAME_STORE, 123450, 4, { orderUrl: "https://example.com/milk" }),
   ];
   // Stands in for the server's outlier rule: it is the verdict on every submitted price.
   const priceFlagReason = null as Schemas["PriceFlagReason"] | null;

@@ -19,9 +19,11 @@ type PriceLineProps = {
   detailsStyle?: StyleProp<TextStyle>;
   badge?: ReactNode;
   tone?: Tone;
+  /** Reports the height of the name and the amount, which the details follow. */
+  onTitleHeightChange?: (height: number) => void;
 };
 
-/** The avatar is left out where space is short, and large text puts the amount on its own line. */
+/** The avatar is left out where space is short. Large text or a long name moves the amount down. */
 export function PriceLine({
   storeName,
   amount,
@@ -29,17 +31,23 @@ export function PriceLine({
   detailsStyle,
   badge,
   tone,
+  onTitleHeightChange,
 }: PriceLineProps) {
   const { isLargeText, isNarrow } = useLayoutSize();
   return (
     <View style={styles.line}>
       {!isLargeText && !isNarrow && <Avatar name={storeName} tone={tone} size={AVATAR_SIZE} />}
       <View style={styles.fill}>
-        <View style={!isLargeText && styles.titleRow}>
-          <NameText weight="semibold" numberOfLines={4} style={!isLargeText && styles.fill}>
+        <View
+          style={!isLargeText && styles.titleRow}
+          onLayout={({ nativeEvent }) => onTitleHeightChange?.(nativeEvent.layout.height)}
+        >
+          <NameText weight="semibold" numberOfLines={4} style={styles.name}>
             {storeName}
           </NameText>
-          <AppText variant="heading">{amount}</AppText>
+          <AppText variant="heading" style={!isLargeText && styles.amount}>
+            {amount}
+          </AppText>
         </View>
         <AppText variant="small" color="muted" style={detailsStyle}>
           {details}
@@ -58,6 +66,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   fill: { flex: 1, minWidth: 0 },
-  titleRow: { flexDirection: "row", gap: spacing.sm },
+  titleRow: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+  name: { maxWidth: "100%" },
+  amount: { marginLeft: "auto" },
   badge: { marginTop: 10 },
 });

@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { StorePrice } from "@api/queries/prices";
 import { Button } from "@components/buttons/Button";
 import { Touchable } from "@components/buttons/Touchable";
 import { Badge } from "@components/feedback/Badge";
-import { spacing } from "@constants/theme";
+import { spacing, typography } from "@constants/theme";
 import type { Coordinates } from "@device/types";
 import { useLayoutSize } from "@hooks/useLayoutSize";
 import { useMoney } from "@hooks/useMoney";
@@ -27,6 +28,7 @@ export function PriceRow({ price, origin, badgeLabel, onPress }: PriceRowProps) 
   const { formatMoney } = useMoney();
   const { isLargeText, isNarrow } = useLayoutSize();
   const today = useToday();
+  const [titleHeight, setTitleHeight] = useState<number>(typography.heading.lineHeight);
   const { store, orderUrl } = price;
   const amount = formatMoney(price.amountMinor);
   const details = describePrice(price, origin, today);
@@ -39,7 +41,7 @@ export function PriceRow({ price, origin, badgeLabel, onPress }: PriceRowProps) 
       aria-label={`Order from ${store.name}`}
       trailingIcon="open-in-new"
       onPress={() => navigation.navigate("Browser", { url: orderUrl })}
-      style={!isLargeText && styles.orderButtonUnderAmount}
+      style={!isLargeText && [styles.orderButtonUnderAmount, { top: titleHeight }]}
     />
   );
 
@@ -56,6 +58,7 @@ export function PriceRow({ price, origin, badgeLabel, onPress }: PriceRowProps) 
           details={details}
           detailsStyle={orderButton && !isLargeText && styles.detailsBesideOrderButton}
           badge={badgeLabel && <Badge label={badgeLabel} />}
+          onTitleHeightChange={setTitleHeight}
         />
       </Touchable>
       {!isLargeText && orderButton}
@@ -75,7 +78,7 @@ export function PriceRow({ price, origin, badgeLabel, onPress }: PriceRowProps) 
 
 const styles = StyleSheet.create({
   // A button cannot be nested in the row's own, so it is laid over it.
-  orderButtonUnderAmount: { position: "absolute", top: spacing.xl, right: spacing.lg },
+  orderButtonUnderAmount: { position: "absolute", right: spacing.lg },
   detailsBesideOrderButton: { marginRight: 68 },
   // Overlaps the line's bottom padding, so that it takes no height while it is empty.
   extras: {
