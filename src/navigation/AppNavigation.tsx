@@ -8,6 +8,7 @@ import {
 import { ErrorBoundary } from "@components/app/ErrorBoundary";
 import { OfflineBanner } from "@components/app/OfflineBanner";
 import { SheetProvider } from "@components/sheets/SheetProvider";
+import { BarSchemeProvider } from "@contexts/BarSchemeContext";
 import { useServices } from "@contexts/ServicesContext";
 import { useTheme } from "@contexts/ThemeContext";
 
@@ -28,9 +29,11 @@ export function AppNavigation({ initialState }: { initialState?: InitialState })
     <NavigationContainer theme={theme} linking={linking} initialState={initialState}>
       <ErrorBoundary onError={services.reportError} onRecover={() => services.recoverFromCrash()}>
         <SheetProvider>
-          <OfflineBanner>
-            <RootNavigator />
-          </OfflineBanner>
+          <BarSchemeProvider>
+            <OfflineBanner>
+              <RootNavigator />
+            </OfflineBanner>
+          </BarSchemeProvider>
         </SheetProvider>
         <NoticeToasts />
       </ErrorBoundary>

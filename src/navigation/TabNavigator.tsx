@@ -1,8 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { useState } from "react";
 
 import { useBlacklistNotices } from "@api/queries/receipts";
-import { ColorSchemeOverride, useTheme } from "@contexts/ThemeContext";
+import { BarScheme } from "@contexts/BarSchemeContext";
 import { OfflineScanResolver } from "@screens/History/components/OfflineScanResolver";
 import { ProfileScreen } from "@screens/Profile/ProfileScreen";
 import { ReceiptsScreen } from "@screens/Receipts/ReceiptsScreen";
@@ -13,25 +12,22 @@ import { WalletScreen } from "@screens/Wallet/WalletScreen";
 import { OfflinePreloader } from "./OfflinePreloader";
 import type { TabParamList } from "./routes";
 import { TabBar } from "./TabBar";
-import { DarkTabBarContext } from "./useDarkTabBar";
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
-  const { scheme } = useTheme();
   const blacklistNoticeCount = useBlacklistNotices().length;
-  const [isTabBarDark, setIsTabBarDark] = useState(false);
 
   return (
-    <DarkTabBarContext value={setIsTabBarDark}>
+    <>
       <OfflineScanResolver />
       <OfflinePreloader />
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
         tabBar={(props) => (
-          <ColorSchemeOverride scheme={isTabBarDark ? "dark" : scheme}>
+          <BarScheme>
             <TabBar {...props} />
-          </ColorSchemeOverride>
+          </BarScheme>
         )}
       >
         <Tab.Screen name="Scan" component={ScanScreen} />
@@ -44,6 +40,6 @@ export function TabNavigator() {
         <Tab.Screen name="Wallet" component={WalletScreen} />
         <Tab.Screen name="Profile" component={ProfileScreen} />
       </Tab.Navigator>
-    </DarkTabBarContext>
+    </>
   );
 }

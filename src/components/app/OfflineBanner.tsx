@@ -8,6 +8,7 @@ import { Touchable } from "@components/buttons/Touchable";
 import { Icon, type IconName } from "@components/media/Icon";
 import { AppText } from "@components/typography/AppText";
 import { sizes, spacing, type Tone, tones } from "@constants/theme";
+import { BarScheme } from "@contexts/BarSchemeContext";
 import { createThemedStyles, useTheme } from "@contexts/ThemeContext";
 import { useAnnouncement } from "@hooks/useAnnouncement";
 import { useIsOnline } from "@hooks/useIsOnline";
@@ -47,7 +48,11 @@ export function OfflineBanner({ children }: PropsWithChildren) {
   useAnnouncement(content?.text);
   return (
     <View style={styles.container}>
-      {content && <Banner {...content} />}
+      {content && (
+        <BarScheme>
+          <Banner {...content} />
+        </BarScheme>
+      )}
       <SafeAreaInsetsContext value={content ? { ...insets, top: 0 } : insets}>
         {children}
       </SafeAreaInsetsContext>
@@ -78,7 +83,7 @@ function Banner({ text, icon, tone, hasWrites }: BannerContent) {
   );
 
   return (
-    <View role="status" style={{ paddingTop: insets.top }}>
+    <View role="status" style={{ paddingTop: insets.top, backgroundColor: colors.background }}>
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
       {hasWrites ? (
         <Touchable

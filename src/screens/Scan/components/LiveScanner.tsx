@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { Viewfinder } from "@components/scanning/Viewfinder";
 import { Sheet } from "@components/sheets/Sheet";
-import { useDarkTabBar } from "@navigation/useDarkTabBar";
+import { useDarkBars } from "@contexts/BarSchemeContext";
 import { LastViewedCard } from "@screens/History/components/LastViewedCard";
 import type { ScanResult } from "@utils/parseScanPayload";
 
@@ -14,7 +14,7 @@ import { TypedCodeForm } from "./TypedCodeForm";
 export function LiveScanner({ onUnavailable }: { onUnavailable: () => void }) {
   const { openCodes, openResult } = useScanResults();
   const [isTyping, setIsTyping] = useState(false);
-  useDarkTabBar();
+  useDarkBars();
 
   function openTypedResult(result: ScanResult) {
     // The form shows the reason, and a toast would cover it.
