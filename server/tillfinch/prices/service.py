@@ -2,7 +2,7 @@
 
 from itertools import takewhile
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from tillfinch.config import get_settings
 from tillfinch.database import db
@@ -24,6 +24,12 @@ from tillfinch.users.models import User
 
 OUTLIER_FACTOR = 5
 
+_LOCK_USER_PRICE = (
+    select(PriceEntry)
+    .filter_by(**{name: bindparam(name) for name in ("user_id", "gtin", "store_id", "observed_at")})
+    .with_for_update()
+)
+
 
 def submit_price(user: User, submission: PriceSubmission) -> PriceEntry:
     """Save the user's price, replacing theirs for the same product, store and day.
@@ -43,7 +49,7 @@ def submit_price(user: User, submission: PriceSubmission) -> PriceEntry:
         "store_id": store.id,
         "observed_at": submission.observed_at,
     }
-    replaced_entry = db.session.scalar(select(PriceEntry).filter_by(**key).with_for_update())
+    replaced_entry = db.session.scalar(_LOCK_USER_PRICE, key)
     if replaced_entry:
         is_unchanged = replaced_entry.amount_minor == submission.amount_minor
         if is_unchanged and replaced_entry.status is not PriceStatus.HIDDEN:

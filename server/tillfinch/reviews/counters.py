@@ -8,7 +8,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from tillfinch.database import db
@@ -22,6 +22,25 @@ from tillfinch.products.models import Product
 from tillfinch.reviews.models import Review, StarCount
 from tillfinch.search.indexing import index_product
 from tillfinch.users.models import User
+
+_UPDATE_PRODUCT_RATING = (
+    select(Product)
+    .from_statement(
+        update(Product)
+        .where(Product.id == bindparam("gtin"))
+        .values(
+            rating_sum=Product.rating_sum + bindparam("star_difference"),
+            rating_count=Product.rating_count + bindparam("count_difference"),
+        )
+        .returning(Product)
+    )
+    .execution_options(populate_existing=True)
+)
+_INSERT_STAR_COUNT = insert(StarCount)
+_ADD_TO_STAR_COUNT = _INSERT_STAR_COUNT.on_conflict_do_update(
+    index_elements=[StarCount.product_id, StarCount.stars],
+    set_={"review_count": StarCount.review_count + _INSERT_STAR_COUNT.excluded.review_count},
+)
 
 
 @dataclass(frozen=True)
@@ -53,26 +72,15 @@ def track_review_change(review: Review) -> Iterator[None]:
 
 
 def _update_product_rating(gtin: str, before: _Contribution, after: _Contribution) -> None:
-    product = db.session.scalars(
-        update(Product)
-        .filter_by(id=gtin)
-        .values(
-            rating_sum=Product.rating_sum + after.stars - before.stars,
-            rating_count=Product.rating_count + after.review_count - before.review_count,
-        )
-        .returning(Product)
-        .execution_options(populate_existing=True)
-    ).one()
+    differences = {
+        "star_difference": after.stars - before.stars,
+        "count_difference": after.review_count - before.review_count,
+    }
+    product = db.session.scalars(_UPDATE_PRODUCT_RATING, {"gtin": gtin, **differences}).one()
     for stars, difference in ((before.stars, -1), (after.stars, 1)):
         if stars:
-            db.session.execute(
-                insert(StarCount)
-                .values(product_id=gtin, stars=stars, review_count=difference)
-                .on_conflict_do_update(
-                    index_elements=[StarCount.product_id, StarCount.stars],
-                    set_={"review_count": StarCount.review_count + difference},
-                )
-            )
+            values = {"product_id": gtin, "stars": stars, "review_count": difference}
+            db.session.connection().execute(_ADD_TO_STAR_COUNT, values)
     if after.review_count != before.review_count:
         index_product(product)
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from tillfinch.database import db, get_utc_now
@@ -27,6 +27,26 @@ _STATUS_NOTICES = {
     ReviewStatus.FLAGGED: "Your review of {product} is waiting for a moderator.",
     ReviewStatus.HIDDEN: "A moderator hid your review of {product}.",
 }
+
+# A first review starts as a deleted one, so that creating and reposting take the same path.
+# Unlike DO NOTHING, the no-op update locks and returns an existing row.
+_LOCK_OR_INSERT_REVIEW = (
+    select(Review)
+    .from_statement(
+        insert(Review)
+        .values(
+            product_id=bindparam("gtin"),
+            user_id=bindparam("author_id"),
+            stars=bindparam("star_count"),
+            is_deleted=True,
+        )
+        .on_conflict_do_update(
+            index_elements=[Review.user_id, Review.product_id], set_={"stars": Review.stars}
+        )
+        .returning(Review)
+    )
+    .execution_options(populate_existing=True)
+)
 
 
 def _create_not_found_error() -> ApiError:
@@ -55,16 +75,9 @@ def _publish_review_change(review: Review, notice: Notice | None = None) -> None
 def save_review(user: User, submission: ReviewSubmission) -> Review:
     """Create or replace the review of `user`. Its moderation status never changes here."""
     product = get_visible_product(submission.product_id, user)
-    # A first review starts as a deleted one, so that creating and reposting take the same path.
-    # Unlike DO NOTHING, the no-op update locks and returns an existing row.
-    review = db.session.scalars(
-        insert(Review)
-        .values(product_id=product.id, user_id=user.id, stars=submission.stars, is_deleted=True)
-        .on_conflict_do_update(
-            index_elements=[Review.user_id, Review.product_id], set_={"stars": Review.stars}
-        )
-        .returning(Review)
-        .execution_options(populate_existing=True)
+    key = {"gtin": product.id, "author_id": user.id}
+    review: Review = db.session.scalars(
+        _LOCK_OR_INSERT_REVIEW, {**key, "star_count": submission.stars}
     ).one()
     with track_review_change(review):
         now = get_utc_now()

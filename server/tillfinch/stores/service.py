@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from tillfinch.database import AnyRow, db
@@ -8,17 +8,25 @@ from tillfinch.prices.models import IS_VISIBLE, PriceEntry
 from tillfinch.stores.models import Store
 from tillfinch.stores.names import get_store_name_key
 
+_SELECT_STORE = select(Store).filter_by(
+    region_id=bindparam("region_id"), name_key=bindparam("name_key")
+)
+
+
+def _build_key(region_id: str, name: str) -> dict[str, str]:
+    return {"region_id": region_id, "name_key": get_store_name_key(name)}
+
 
 def find_store(region_id: str, name: str) -> Store | None:
-    return db.session.scalar(
-        select(Store).filter_by(region_id=region_id, name_key=get_store_name_key(name))
-    )
+    return db.session.scalar(_SELECT_STORE, _build_key(region_id, name))
 
 
 def get_or_create_store(region_id: str, name: str) -> Store:
-    key = {"region_id": region_id, "name_key": get_store_name_key(name)}
+    if store := find_store(region_id, name):
+        return store
+    key = _build_key(region_id, name)
     db.session.execute(insert(Store).values(name=name, **key).on_conflict_do_nothing())
-    return db.session.scalars(select(Store).filter_by(**key)).one()
+    return db.session.scalars(_SELECT_STORE, key).one()
 
 
 def register_store(region_id: str, name: str, coordinates: tuple[float, float] | None) -> Store:
