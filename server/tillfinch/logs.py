@@ -19,7 +19,7 @@ def configure_logging() -> None:
             structlog.processors.TimeStamper(fmt="iso"),
             structlog.processors.JSONRenderer(),
         ],
-        logger_factory=lambda: structlog.PrintLogger(sys.stderr),
+        logger_factory=lambda: structlog.WriteLogger(sys.stderr),
     )
     # These libraries log complete URLs at the INFO level.
     for library_name in ("httpx", "werkzeug"):

@@ -1,5 +1,6 @@
 """How routes are declared: views take validated models and return a model, or None for 204."""
 
+from collections.abc import Callable
 from typing import Any
 
 from flask import Response
@@ -25,6 +26,10 @@ def create_blueprint(name: str) -> APIBlueprint:
 
 
 class Api(OpenAPI):
+    def ensure_sync(self, func: Callable[..., Any]) -> Callable[..., Any]:
+        """No view or hook is a coroutine. Flask would inspect each of them on every request."""
+        return func
+
     def make_response(self, rv: Any) -> Response:  # noqa: ANN401
         if rv is None:
             return Response(status=204)

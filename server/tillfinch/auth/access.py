@@ -1,15 +1,16 @@
 """Access control. A route's OpenAPI `security` value is enforced before its input is parsed."""
 
 from typing import Any, cast
+from uuid import UUID
 
 from flask import Response, g, request
 from flask_openapi import OpenAPI
 
 from tillfinch.auth.account_lock import enable_account_lock
-from tillfinch.auth.tokens import create_unauthorized_error, get_account, verify_token
+from tillfinch.auth.tokens import create_unauthorized_error, get_account, get_viewer, verify_token
 from tillfinch.connections import is_get_request
 from tillfinch.errors import ApiError
-from tillfinch.users.models import User
+from tillfinch.users.models import User, Viewer
 
 Security = list[dict[str, list[str]]]
 
@@ -25,6 +26,11 @@ MEMBER: Security = [{"bearer": []}]
 MODERATOR: Security = [{"bearer": ["moderator"]}]
 
 
+def find_viewer() -> Viewer | None:
+    """Return the signed-in member. This is all that a `GUEST` route knows about one."""
+    return cast(Viewer | None, g.get("viewer"))
+
+
 def find_current_user() -> User | None:
     return cast(User | None, g.get("user"))
 
@@ -36,8 +42,7 @@ def get_current_user() -> User:
     return user
 
 
-def _authenticate(token: str) -> User:
-    user_id = verify_token(token)
+def _load_account(user_id: UUID) -> User:
     if not is_get_request():
         # A body can arrive slowly, and must not hold a connection or the lock meanwhile.
         if request.mimetype != "multipart/form-data":
@@ -54,17 +59,22 @@ def _enforce_security(security: Security | None) -> None:
     authorization = request.authorization
     if authorization is None and security == GUEST:
         return
-    if authorization is not None and authorization.token:
-        g.user = _authenticate(authorization.token)
-    user = get_current_user()
+    if authorization is None or not authorization.token:
+        raise create_unauthorized_error()
+    user_id = verify_token(authorization.token)
+    if security == GUEST:
+        g.viewer = get_viewer(user_id)
+        return
+    user = g.user = _load_account(user_id)
+    g.viewer = Viewer(user.id, user.region, user.is_moderator)
     if security == MODERATOR and not user.is_moderator:
         raise ApiError(403, "forbidden", "Only moderators can do this.")
 
 
 def _forbid_caching(response: Response) -> Response:
     """Keep accounts' data out of the phone's HTTP cache, which outlives a sign-out."""
-    if not response.cache_control.public:
-        response.cache_control.no_store = True
+    if "public" not in response.headers.get("Cache-Control", ""):
+        response.headers["Cache-Control"] = "no-store"
     return response
 
 

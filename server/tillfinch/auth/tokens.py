@@ -6,14 +6,16 @@ import jwt
 from sqlalchemy import bindparam, select
 
 from tillfinch.config import get_settings
-from tillfinch.database import db, get_utc_now
+from tillfinch.database import db, fetch_rows, get_utc_now
 from tillfinch.errors import ApiError
-from tillfinch.users.models import User
+from tillfinch.users.models import User, Viewer
 
 TOKEN_LIFETIME = timedelta(days=90)
 
 _ALGORITHM = "HS256"
-_SELECT_USER = select(User).where(User.id == bindparam("user_id"))
+_HAS_USER_ID = User.id == bindparam("user_id")
+_SELECT_USER = select(User).where(_HAS_USER_ID)
+_SELECT_VIEWER = select(User.region, User.is_moderator).where(_HAS_USER_ID)
 
 
 def _get_secret() -> str:
@@ -71,3 +73,11 @@ def get_account(user_id: UUID) -> User:
     if user is None:
         raise create_account_deleted_error()
     return user
+
+
+def get_viewer(user_id: UUID) -> Viewer:
+    """Like `get_account`, at half the cost."""
+    row = fetch_rows(_SELECT_VIEWER, {"user_id": user_id}).first()
+    if row is None:
+        raise create_account_deleted_error()
+    return Viewer(user_id, *row)

@@ -20,7 +20,7 @@ from tillfinch.products.lookup import get_visible_row, select_product
 from tillfinch.products.models import Product
 from tillfinch.stores.models import Store
 from tillfinch.stores.schemas import StoreDetail
-from tillfinch.users.models import User
+from tillfinch.users.models import Viewer
 
 # On the same day, the price recorded last wins. The order is that of `ix_price_entries_latest`.
 _SELECT_LATEST = (
@@ -88,7 +88,7 @@ def get_latest_store_prices(gtins: Collection[str], region: str) -> list[LatestS
     return [LatestStorePrice(*row) for row in fetch_rows(_SELECT_STORE_PRICES, parameters)]
 
 
-def get_price_comparison(gtin: str, region: str | None, viewer: User | None) -> PriceComparison:
+def get_price_comparison(gtin: str, region: str | None, viewer: Viewer | None) -> PriceComparison:
     product = get_visible_row(_SELECT_PRODUCT, gtin, viewer, **get_window_parameters(region))
     average_minor = compute_average(product.price_totals)
     return PriceComparison(
@@ -98,7 +98,7 @@ def get_price_comparison(gtin: str, region: str | None, viewer: User | None) -> 
     )
 
 
-def _list_store_prices(gtin: str, region: str | None, viewer: User | None) -> list[StorePrice]:
+def _list_store_prices(gtin: str, region: str | None, viewer: Viewer | None) -> list[StorePrice]:
     rows = fetch_rows(_SELECT_COMPARISON, {"gtin": gtin, **get_window_parameters(region)})
     return [
         StorePrice(

@@ -1,4 +1,4 @@
-from tillfinch.auth.access import GUEST, MEMBER, find_current_user, get_current_user
+from tillfinch.auth.access import GUEST, MEMBER, find_viewer, get_current_user
 from tillfinch.prices import service
 from tillfinch.prices.comparison import get_price_comparison
 from tillfinch.prices.schemas import PriceComparison, PriceSubmission, SavedPrice
@@ -11,7 +11,7 @@ blueprint = create_blueprint("prices")
 
 @blueprint.get("/products/<gtin>/prices", security=GUEST, responses={200: PriceComparison})
 def list_prices(path: GtinPath, query: RegionQuery) -> PriceComparison:
-    return get_price_comparison(path.gtin, resolve_region(query.region), find_current_user())
+    return get_price_comparison(path.gtin, resolve_region(query.region), find_viewer())
 
 
 @blueprint.post("/prices", security=MEMBER, responses={200: SavedPrice})

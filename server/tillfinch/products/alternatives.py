@@ -14,7 +14,7 @@ from tillfinch.products.models import Product, ProductStatus
 from tillfinch.products.schemas import Alternative, AlternativeReason, ProductSummary
 from tillfinch.products.summaries import FINDINGS, SELECT_SUMMARIES, build_listed_summary
 from tillfinch.quality.service import build_verdict
-from tillfinch.users.models import User
+from tillfinch.users.models import Viewer
 
 MAX_ALTERNATIVES = 5
 MIN_RECOMMENDED_SCORE = 3
@@ -113,7 +113,7 @@ def _get_sort_key(summary: ProductSummary, standing: Standing) -> tuple[float, .
     )
 
 
-def find_alternatives(gtin: str, region: str | None, viewer: User | None) -> list[Alternative]:
+def find_alternatives(gtin: str, region: str | None, viewer: Viewer | None) -> list[Alternative]:
     product = get_visible_row(_SELECT_PRODUCT, gtin, viewer)
     own_standing = _get_own_standing(product)
     if region is None or product.product_type is None or not _can_be_improved(own_standing):

@@ -7,13 +7,13 @@ from sqlalchemy import Executable, SQLColumnExpression, bindparam, select
 from tillfinch.database import AnyRow, db, fetch_rows
 from tillfinch.errors import ApiError
 from tillfinch.products.models import Product, ProductStatus
-from tillfinch.users.models import User
+from tillfinch.users.models import User, Viewer
 
 _HAS_GTIN = Product.id == bindparam("gtin")
 _SELECT_PRODUCT = select(Product).where(_HAS_GTIN)
 
 
-def _is_visible_to(product: Product | AnyRow, viewer: User | None) -> bool:
+def _is_visible_to(product: Product | AnyRow, viewer: User | Viewer | None) -> bool:
     if product.status is ProductStatus.PENDING and viewer is not None:
         return viewer.is_moderator or viewer.id == product.submitted_by_id
     return product.status is ProductStatus.ACTIVE
@@ -27,7 +27,7 @@ def find_product(gtin: str) -> Product | None:
     return db.session.scalar(_SELECT_PRODUCT, {"gtin": gtin})
 
 
-def get_visible_product(gtin: str, viewer: User | None) -> Product:
+def get_visible_product(gtin: str, viewer: User) -> Product:
     product = find_product(gtin)
     if product is None or not _is_visible_to(product, viewer):
         raise _create_not_found_error()
@@ -40,7 +40,7 @@ def select_product(*columns: SQLColumnExpression[Any]) -> Executable:
 
 
 def get_visible_row(
-    statement: Executable, gtin: str, viewer: User | None, **parameters: object
+    statement: Executable, gtin: str, viewer: Viewer | None, **parameters: object
 ) -> AnyRow:
     """Like `get_visible_product`, but return the columns of `statement`."""
     parameters |= {"gtin": gtin, "viewer_id": viewer.id if viewer else None}

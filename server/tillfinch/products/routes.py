@@ -1,4 +1,4 @@
-from tillfinch.auth.access import GUEST, find_current_user
+from tillfinch.auth.access import GUEST, find_viewer
 from tillfinch.products import service
 from tillfinch.products.alternatives import find_alternatives
 from tillfinch.products.schemas import AlternativeList, GtinStatus, ProductDetail
@@ -12,7 +12,7 @@ blueprint = create_blueprint("products")
 @blueprint.get("/products/<gtin>", security=GUEST, responses={200: ProductDetail})
 def get_product(path: GtinPath, query: RegionQuery) -> ProductDetail:
     """The check digit is not tested: a Data Matrix code is looked up as it was read."""
-    return service.get_product_detail(path.gtin, resolve_region(query.region), find_current_user())
+    return service.get_product_detail(path.gtin, resolve_region(query.region), find_viewer())
 
 
 @blueprint.get("/products/<gtin>/status", security=GUEST, responses={200: GtinStatus})
@@ -23,4 +23,4 @@ def get_gtin_status(path: GtinPath) -> GtinStatus:
 @blueprint.get("/products/<gtin>/alternatives", security=GUEST, responses={200: AlternativeList})
 def list_alternatives(path: GtinPath, query: RegionQuery) -> AlternativeList:
     region = resolve_region(query.region)
-    return AlternativeList(items=find_alternatives(path.gtin, region, find_current_user()))
+    return AlternativeList(items=find_alternatives(path.gtin, region, find_viewer()))

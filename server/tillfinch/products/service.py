@@ -13,7 +13,7 @@ from tillfinch.products.models import Product, ProductStatus
 from tillfinch.products.schemas import GtinStatus, ProductDetail
 from tillfinch.products.summaries import SUMMARY_COLUMNS, build_summary
 from tillfinch.quality.service import build_verdict, get_verdict
-from tillfinch.users.models import User
+from tillfinch.users.models import Viewer
 
 _SELECT_DETAIL = select_product(
     *SUMMARY_COLUMNS,
@@ -31,7 +31,7 @@ def _build_price_summary(product: AnyRow) -> PriceSummary:
     return summary
 
 
-def get_product_detail(gtin: str, region: str | None, viewer: User | None) -> ProductDetail:
+def get_product_detail(gtin: str, region: str | None, viewer: Viewer | None) -> ProductDetail:
     product = get_visible_row(_SELECT_DETAIL, gtin, viewer, **get_window_parameters(region))
     verdict = build_verdict(product.findings)
     prices = _build_price_summary(product)

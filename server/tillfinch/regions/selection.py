@@ -1,7 +1,7 @@
-from tillfinch.auth.access import find_current_user
+from tillfinch.auth.access import find_viewer
 
 
 def resolve_region(requested_region: str | None) -> str | None:
     """Return the region that a request asks for, or else the signed-in member's home region."""
-    user = find_current_user()
-    return requested_region or (user.region if user else None)
+    viewer = find_viewer()
+    return requested_region or (viewer.region if viewer else None)

@@ -26,7 +26,7 @@ from tillfinch.reviews.schemas import (
     ReviewDetail,
 )
 from tillfinch.schemas import PAGE_SIZE, Page, PageQuery
-from tillfinch.users.models import User
+from tillfinch.users.models import User, Viewer
 
 _IS_OWN = (Review.user_id == bindparam("viewer_id")) & ~Review.is_deleted
 _HAS_GTIN = Review.product_id == bindparam("gtin")
@@ -81,7 +81,7 @@ def _fetch_reviews(statement: Executable, **parameters: object) -> list[ReviewDe
     return [_convert_review_row(row) for row in fetch_rows(statement, parameters).all()]
 
 
-def list_product_reviews(gtin: str, viewer: User | None, query: PageQuery) -> ProductReviewPage:
+def list_product_reviews(gtin: str, viewer: Viewer | None, query: PageQuery) -> ProductReviewPage:
     product = get_visible_row(_SELECT_PRODUCT, gtin, viewer)
     parameters = {"gtin": gtin, "viewer_id": viewer.id if viewer else None}
     items, own_reviews = [], []

@@ -1,4 +1,4 @@
-from tillfinch.auth.access import GUEST, MEMBER, find_current_user, get_current_user
+from tillfinch.auth.access import GUEST, MEMBER, find_viewer, get_current_user
 from tillfinch.reviews import listing, service
 from tillfinch.reviews.schemas import (
     OwnReviewPage,
@@ -15,7 +15,7 @@ blueprint = create_blueprint("reviews")
 
 @blueprint.get("/products/<gtin>/reviews", security=GUEST, responses={200: ProductReviewPage})
 def list_product_reviews(path: GtinPath, query: PageQuery) -> ProductReviewPage:
-    return listing.list_product_reviews(path.gtin, find_current_user(), query)
+    return listing.list_product_reviews(path.gtin, find_viewer(), query)
 
 
 @blueprint.post("/reviews", security=MEMBER, responses={200: ReviewDetail})

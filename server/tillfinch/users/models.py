@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import NamedTuple
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, func
@@ -36,9 +37,17 @@ class User(Base):
         has_enough_reviews = self.review_count >= EXPERT_REVIEW_COUNT
         return has_enough_reviews & (self.thanks_received >= EXPERT_THANKS_COUNT)
 
-    @property
+    @hybrid_property
     def is_moderator(self) -> bool:
-        return self.role is Role.MODERATOR
+        return self.role == Role.MODERATOR
+
+
+class Viewer(NamedTuple):
+    """What a route that guests can also call needs to know about a member."""
+
+    id: UUID
+    region: str | None
+    is_moderator: bool
 
 
 class WriteSequence(Base):
