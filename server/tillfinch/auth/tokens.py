@@ -76,7 +76,7 @@ def get_account(user_id: UUID) -> User:
 
 
 def get_viewer(user_id: UUID) -> Viewer:
-    """Like `get_account`, at half the cost."""
+    """Like `get_account`, but read two columns and build no ORM instance."""
     row = fetch_rows(_SELECT_VIEWER, {"user_id": user_id}).first()
     if row is None:
         raise create_account_deleted_error()
